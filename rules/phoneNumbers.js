@@ -1,0 +1,27 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { village } from './village.js';
+
+const withoutSeparators = (typed) => typed.replace(/[\s.\-/()]/g, '');
+
+function parse(typed) {
+  const options = { defaultCountry: village.country, extract: false };
+  const number = parsePhoneNumberFromString(withoutSeparators(typed), options);
+  return number?.isPossible() ? number : null;
+}
+
+export const isFullNumber = (typed) => parse(typed) !== null;
+
+/** Emergency and service numbers: 15, 3114, 116 000. */
+export const isShortNumber = (typed) => /^\d{2,6}$/.test(withoutSeparators(typed));
+
+/** What to hand to the dialler. */
+export const dialable = (typed) => parse(typed)?.number ?? withoutSeparators(typed);
+
+/** The number as the village's country writes it. */
+export function readable(typed) {
+  const number = parse(typed);
+  if (!number) return typed;
+  return number.country === village.country
+    ? number.formatNational()
+    : number.formatInternational();
+}

@@ -1,0 +1,15 @@
+/** What the server can announce as changed, and what a phone then reads again. */
+export const SUBJECTS = [
+  'alerts',
+  'collections',
+  'directory',
+  'emergency',
+  'events',
+  'ideas',
+  'info',
+  'menus',
+  'news',
+  'polls',
+  'reports',
+  'town-hall',
+];

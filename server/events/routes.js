@@ -1,0 +1,29 @@
+import { eventSchema } from '../../rules/events.js';
+import { addEditingRoutes } from '../editing/routes.js';
+import { orNotFound } from '../http/errors.js';
+import { idParams } from '../http/params.js';
+import { sharedAnswer } from '../http/sharedAnswer.js';
+import { findPublishedEvent, listAllEvents, listUpcomingEvents } from './queries.js';
+import { toEventRow } from './toEventRow.js';
+
+export async function eventRoutes(app) {
+  const { sql, now } = app;
+
+  app.get(
+    '/events',
+    sharedAnswer(app, 'events', async () => ({ items: await listUpcomingEvents(sql, now()) })),
+  );
+
+  app.get('/events/:id', { schema: { params: idParams } }, async ({ params }) =>
+    orNotFound(await findPublishedEvent(sql, params.id)),
+  );
+
+  app.get('/staff/events', async () => ({ items: await listAllEvents(sql, now()) }));
+
+  addEditingRoutes(app, {
+    kind: 'events',
+    table: 'events',
+    schema: eventSchema,
+    toRow: toEventRow,
+  });
+}

@@ -1,0 +1,4 @@
+import { id } from '../../rules/fields.js';
+import { z } from '../../rules/zod.js';
+
+export const idParams = z.object({ id });
