@@ -1,1 +1,44 @@
-export async function collectionRoutes() {}
+import { actualDays, collectionSchema } from '../../rules/collections.js';
+import { addDays } from '../../rules/days.js';
+import { addEditingRoutes } from '../editing/routes.js';
+import { sharedAnswer } from '../http/sharedAnswer.js';
+import { villageDay } from '../villageTime.js';
+import { listCollections } from './queries.js';
+
+const DAYS_AHEAD = 365;
+
+/** Two rules that give one collection on the same day give it once. */
+function comingCollections(collections, today) {
+  const items = new Map();
+  for (const collection of collections) {
+    const { label, area } = collection;
+    for (const { date, movedFrom } of actualDays(collection, today, addDays(today, DAYS_AHEAD))) {
+      items.set(JSON.stringify([date, label, area]), { date, label, area, movedFrom });
+    }
+  }
+  return [...items.values()].sort((a, b) => a.date.localeCompare(b.date));
+}
+
+export async function collectionRoutes(app) {
+  const { sql, now } = app;
+
+  app.get(
+    '/collections',
+    sharedAnswer(app, 'collections', async () => ({
+      items: comingCollections(await listCollections(sql), villageDay(now())),
+    })),
+  );
+
+  app.get('/staff/collections', async () => ({ items: await listCollections(sql) }));
+
+  addEditingRoutes(app, {
+    kind: 'collections',
+    table: 'collections',
+    schema: collectionSchema,
+    toRow: (fields) => ({
+      ...fields,
+      days: sql.json(fields.days),
+      changes: sql.json(fields.changes),
+    }),
+  });
+}
