@@ -1,3 +1,4 @@
+import { weekdayOf } from './days.js';
 import { day, optional, someOf, text } from './fields.js';
 import { z } from './zod.js';
 
@@ -20,13 +21,22 @@ export const ALLERGENS = [
 ];
 
 export const schoolName = text(1, 100);
+const schoolDay = day.refine((date) => weekdayOf(date) <= 5, 'weekend');
 const course = text(1, 500);
 
 export const menuSchema = z.object({
   school: schoolName,
-  date: day,
+  date: schoolDay,
   starter: optional(course),
   main: course,
   dessert: optional(course),
   allergens: someOf(ALLERGENS).default([]),
+});
+
+/** A week is named by any of its days. Without `toSchool`, the copy is for the same school. */
+export const copyWeekSchema = z.object({
+  school: schoolName,
+  fromWeek: day,
+  toWeek: day,
+  toSchool: optional(schoolName),
 });

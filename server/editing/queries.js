@@ -31,8 +31,14 @@ export async function nextOrder(sql, table) {
   return next;
 }
 
+/** `ids` may be part of the list: those rows trade places, and the others keep theirs. */
 export function reorderRows(sql, table, ids) {
-  return sql`
-    update ${sql(table)} set "order" = array_position(${ids}::uuid[], id)
-    where id = any(${ids}::uuid[])`;
+  return sql.begin(async (sql) => {
+    await sql`lock table ${sql(table)} in exclusive mode`;
+    const rows = await sql`select id from ${sql(table)} order by "order", id`;
+    const before = rows.map((row) => row.id);
+    const toPlace = [...new Set(ids)].filter((id) => before.includes(id));
+    const after = before.map((id) => (ids.includes(id) ? toPlace.shift() : id));
+    await sql`update ${sql(table)} set "order" = array_position(${after}::uuid[], id)`;
+  });
 }

@@ -36,7 +36,7 @@ export function addEditingRoutes(app, options) {
     const values = await toRow(schema.parse(body), { user });
     const row = await insertRow(sql, table, body.draftId ?? randomUUID(), values);
     changes.announce(kind);
-    reply.code(201);
+    reply.code(row.version === 1 ? 201 : 200);
     return present(row);
   });
 

@@ -1,9 +1,22 @@
+create table files (
+  id uuid primary key default gen_random_uuid(),
+  kind text not null check (kind in ('picture', 'pdf')),
+  name text,
+  bytes bytea not null,
+  size integer generated always as (length(bytes)) stored,
+  thumbnail bytea,
+  thumbnail_size integer generated always as (length(thumbnail)) stored,
+  last_used_at timestamptz(3) not null
+);
+-- Stored uncompressed, a slice of a file is read without reading all that comes before it.
+alter table files alter bytes set storage external, alter thumbnail set storage external;
+
 create table news (
   id uuid primary key default gen_random_uuid(),
   version integer not null default 1,
   title text not null,
   body text not null,
-  image_id uuid,
+  image_id uuid references files,
   attachment_ids uuid[] not null default '{}',
   status text not null check (status in ('draft', 'published')),
   published_at timestamptz(3) check (status = 'draft' or published_at is not null),
@@ -12,6 +25,8 @@ create table news (
 );
 create index on news (published_at desc, id desc) where status = 'published';
 create index on news (created_at desc, id desc);
+create index on news (image_id);
+create index on news using gin (attachment_ids) with (fastupdate = off);
 
 -- An all-day event is shown by its days. Its instants only order it among the others.
 create table events (
@@ -81,6 +96,15 @@ create table emergency_numbers (
   number text not null,
   sms_only boolean not null default false,
   "order" integer not null
+);
+
+create table town_hall (
+  only_row boolean primary key default true check (only_row),
+  version integer not null,
+  phone text,
+  email text,
+  address text,
+  hours text
 );
 
 create table search_logs (

@@ -1,7 +1,8 @@
 import { newestFirst } from '../http/paging.js';
 
-const visibleNews = (sql, now) =>
-  sql`select * from news where status = 'published' and published_at <= ${now}`;
+export const isVisibleNews = (sql, now) => sql`status = 'published' and published_at <= ${now}`;
+
+const visibleNews = (sql, now) => sql`select * from news where ${isVisibleNews(sql, now)}`;
 
 export const pageVisibleNews = (sql, now, cursor) =>
   newestFirst(sql, visibleNews(sql, now), 'publishedAt', cursor);

@@ -1,0 +1,2 @@
+export const listEmergencyNumbers = (sql) =>
+  sql`select * from emergency_numbers order by "order", id`;
