@@ -1,3 +1,11 @@
+/** One process at a time: two that create a queue at once deadlock inside pg-boss. */
+export function createQueue({ sql, boss }, name, options) {
+  return sql.begin(async (sql) => {
+    await sql`select pg_advisory_xact_lock(hashtext('create queue'))`;
+    await boss.createQueue(name, options);
+  });
+}
+
 /** Queues a job inside the transaction `sql`: it exists only if that transaction commits. */
 export function queueJob(boss, sql, name, data, options) {
   const db = {
