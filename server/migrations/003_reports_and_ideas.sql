@@ -10,11 +10,22 @@ create table reports (
   approximate boolean not null default false,
   address_text text,
   contact_phone text,
+  phoned_in boolean not null default false,
   status text not null default 'new',
+  is_open boolean generated always as (status in ('new', 'acknowledged', 'in_progress')) stored,
   created_at timestamptz(3) not null,
   updated_at timestamptz(3) not null,
   unique (user_id, draft_id)
 );
+create unique index on reports (draft_id) where phoned_in;
+create index on reports (user_id, created_at desc, id desc);
+-- The inbox under each of its filters.
+create index on reports (created_at desc, id desc);
+create index on reports (created_at desc, id desc) where is_open;
+create index on reports (status, created_at desc, id desc);
+create index on reports (category, created_at desc, id desc);
+-- Possible duplicates.
+create index on reports (category, lat, lng) where is_open;
 
 create table report_photos (
   id uuid primary key default gen_random_uuid(),
@@ -24,6 +35,8 @@ create table report_photos (
   thumbnail bytea not null
 );
 create index on report_photos (report_id, position);
+-- A JPEG does not compress, so PostgreSQL need not try.
+alter table report_photos alter jpeg set storage external, alter thumbnail set storage external;
 
 create table report_updates (
   id uuid primary key default gen_random_uuid(),
@@ -35,6 +48,12 @@ create table report_updates (
   created_at timestamptz(3) not null
 );
 create index on report_updates (report_id, position);
+create index on report_updates (report_id, created_at) where status = 'resolved';
+
+-- A later reply also carries the status, so the first update that has it is the one that set it.
+create view report_resolutions as
+  select report_id, min(created_at) as resolved_at
+  from report_updates where status = 'resolved' group by report_id;
 
 -- A table of their own, so that no query made for a resident can include one by mistake.
 create table report_notes (
@@ -45,6 +64,12 @@ create table report_notes (
   created_at timestamptz(3) not null
 );
 create index on report_notes (report_id);
+
+create table saved_replies (
+  id uuid primary key default gen_random_uuid(),
+  version integer not null default 1,
+  text text not null
+);
 
 create table ideas (
   id uuid primary key default gen_random_uuid(),
@@ -58,6 +83,9 @@ create table ideas (
   created_at timestamptz(3) not null,
   unique (user_id, draft_id)
 );
+create index on ideas (user_id, created_at desc, id desc);
+create index on ideas (created_at desc, id desc);
+create index on ideas (status, created_at desc, id desc);
 
 -- Tied to no account and no report, so that deleting either refunds nothing.
 create table quota_uses (

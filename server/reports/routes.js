@@ -1,1 +1,56 @@
-export async function reportRoutes() {}
+import { id } from '../../rules/fields.js';
+import { z } from '../../rules/zod.js';
+import { orNotFound } from '../http/errors.js';
+import { requireUser } from '../http/guards.js';
+import { pageQuery } from '../http/paging.js';
+import { idParams } from '../http/params.js';
+import { deleteReport, editReport, submitReport, withdrawReport } from './authorActions.js';
+import { presentReport, presentReports } from './presentReports.js';
+import { findOwnReport, findPhotoBytes, pageOwnReports } from './queries.js';
+import { readReportForm } from './readReportForm.js';
+
+const byId = { schema: { params: idParams } };
+const byPhotoId = { schema: { params: idParams.extend({ photoId: id }) } };
+const withdrawal = z.object({ status: z.literal('withdrawn').optional() });
+
+export async function reportRoutes(app) {
+  const { sql, changes } = app;
+  app.addHook('onRequest', requireUser);
+
+  app.get('/me/reports', { schema: { querystring: pageQuery } }, async ({ user, query }) => {
+    const { items, nextCursor } = await pageOwnReports(sql, user, query.cursor);
+    return { items: await presentReports(sql, items), nextCursor };
+  });
+
+  app.get('/reports/:id', byId, async ({ user, params }) =>
+    presentReport(sql, orNotFound(await findOwnReport(sql, user, params.id))),
+  );
+
+  app.post('/reports', async (request, reply) => {
+    const report = await submitReport(request, reply, await readReportForm(request));
+    changes.announce('reports');
+    return presentReport(sql, report);
+  });
+
+  app.patch('/reports/:id', byId, async (request) => {
+    const form = await readReportForm(request);
+    const { status } = withdrawal.parse(form.fields);
+    const report = status ? await withdrawReport(request) : await editReport(request, form);
+    changes.announce('reports');
+    return presentReport(sql, report);
+  });
+
+  app.delete('/reports/:id', byId, async (request, reply) => {
+    await deleteReport(request);
+    changes.announce('reports');
+    reply.code(204);
+  });
+
+  const sendPhoto = (size) => async (request, reply) => {
+    const bytes = orNotFound(await findPhotoBytes(sql, request.user, request.params, size));
+    reply.type('image/jpeg');
+    return bytes;
+  };
+  app.get('/reports/:id/photos/:photoId', byPhotoId, sendPhoto('jpeg'));
+  app.get('/reports/:id/photos/:photoId/thumbnail', byPhotoId, sendPhoto('thumbnail'));
+}

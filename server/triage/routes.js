@@ -1,1 +1,93 @@
-export async function triageRoutes() {}
+import { randomUUID } from 'node:crypto';
+import { id, optional } from '../../rules/fields.js';
+import {
+  noteSchema,
+  REPORT_CATEGORIES,
+  REPORT_STATUSES,
+  reportUpdateSchema,
+  savedReplySchema,
+} from '../../rules/reports.js';
+import { z } from '../../rules/zod.js';
+import { addEditingRoutes } from '../editing/routes.js';
+import { orNotFound } from '../http/errors.js';
+import { cursor } from '../http/paging.js';
+import { idParams } from '../http/params.js';
+import { toReportRow } from '../reports/toReportRow.js';
+import { draftBody } from '../submissions.js';
+import { presentDetail, presentInbox } from './presentToStaff.js';
+import {
+  countReports,
+  deleteNote,
+  findPhonedIn,
+  findReportWithAuthor,
+  insertPhonedIn,
+  listPins,
+  listSavedReplies,
+  pageInbox,
+} from './queries.js';
+import { addNote, addUpdate } from './staffActions.js';
+
+const filters = z.object({
+  status: optional(z.enum([...REPORT_STATUSES, 'open'])),
+  category: optional(z.enum(REPORT_CATEGORIES)),
+  number: optional(z.coerce.number().int()),
+});
+const inboxQuery = filters.extend({ cursor });
+const noteParams = idParams.extend({ noteId: id });
+const addition = { schema: { params: idParams, body: z.looseObject({ draftId: optional(id) }) } };
+
+export async function triageRoutes(app) {
+  const { sql, now, changes } = app;
+
+  const readDetail = async ({ params }) =>
+    presentDetail(sql, orNotFound(await findReportWithAuthor(sql, params.id)));
+
+  app.get('/staff/reports', { schema: { querystring: inboxQuery } }, async ({ query }) => {
+    const { items, nextCursor } = await pageInbox(sql, query);
+    return { items: await presentInbox(sql, items), nextCursor };
+  });
+
+  app.get('/staff/reports/map', { schema: { querystring: filters } }, async ({ query }) => {
+    const [items, total] = await Promise.all([listPins(sql, query), countReports(sql, query)]);
+    return { items, total };
+  });
+
+  app.get('/staff/reports/:id', { schema: { params: idParams } }, readDetail);
+
+  app.post('/staff/reports', { schema: { body: draftBody } }, async ({ body }, reply) => {
+    const { draftId } = body;
+    const isNew = await insertPhonedIn(sql, { ...toReportRow(body), draftId }, now());
+    changes.announce('reports');
+    reply.code(isNew ? 201 : 200);
+    return presentDetail(sql, await findPhonedIn(sql, draftId));
+  });
+
+  app.post('/staff/reports/:id/updates', addition, async (request, reply) => {
+    const update = reportUpdateSchema.parse(request.body);
+    const { isNew } = await addUpdate(request, request.body.draftId ?? randomUUID(), update);
+    changes.announce('reports');
+    reply.code(isNew ? 201 : 200);
+    return readDetail(request);
+  });
+
+  app.post('/staff/reports/:id/notes', addition, async (request, reply) => {
+    const fields = noteSchema.parse(request.body);
+    const { isNew, note } = await addNote(request, request.body.draftId ?? randomUUID(), fields);
+    changes.announce('reports');
+    reply.code(isNew ? 201 : 200);
+    return note;
+  });
+
+  app.delete(
+    '/staff/reports/:id/notes/:noteId',
+    { schema: { params: noteParams } },
+    async ({ params }, reply) => {
+      orNotFound(await deleteNote(sql, params.id, params.noteId));
+      changes.announce('reports');
+      reply.code(204);
+    },
+  );
+
+  app.get('/staff/replies', async () => ({ items: await listSavedReplies(sql) }));
+  addEditingRoutes(app, { kind: 'replies', table: 'saved_replies', schema: savedReplySchema });
+}

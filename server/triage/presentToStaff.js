@@ -1,0 +1,22 @@
+import { presentReports } from '../reports/presentReports.js';
+import { listDuplicates, listNotes } from './queries.js';
+
+/** What authors see of these reports, and who sent each. */
+export async function presentInbox(sql, rows) {
+  const reports = await presentReports(sql, rows);
+  return rows.map(({ userId, author, phonedIn }, index) => ({
+    ...reports[index],
+    userId,
+    author,
+    phonedIn,
+  }));
+}
+
+export async function presentDetail(sql, row) {
+  const [[report], notes, duplicates] = await Promise.all([
+    presentInbox(sql, [row]),
+    listNotes(sql, row.id),
+    listDuplicates(sql, row),
+  ]);
+  return { ...report, notes, duplicates };
+}

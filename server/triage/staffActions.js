@@ -1,0 +1,46 @@
+import { nextStatuses } from '../../rules/reports.js';
+import { conflict, orNotFound } from '../http/errors.js';
+import { notifyAuthor } from '../push/personal.js';
+import { recordUpdate } from '../reports/queries.js';
+import { lockAccount, lockRow } from '../submissions.js';
+import { findNote, hasUpdate, insertNote } from './queries.js';
+
+function withLockedReport({ server: app, user, params }, work) {
+  return app.sql.begin(async (sql) => {
+    await lockAccount(sql, user);
+    return work(sql, orNotFound(await lockRow(sql, 'reports', params.id)));
+  });
+}
+
+function statusAfter(report, update) {
+  const status = update.status ?? report.status;
+  const isReplyAlone = status === report.status && update.message !== null;
+  if (isReplyAlone || nextStatuses(report.status).includes(status)) return status;
+  throw conflict('bad_transition', `A report cannot go from ${report.status} to ${status}.`);
+}
+
+/** Changes a report's status, replies to its author, or both. An `id` seen before adds nothing. */
+export function addUpdate(request, id, update) {
+  const { server: app, user } = request;
+  return withLockedReport(request, async (sql, report) => {
+    if (await hasUpdate(sql, report.id, id)) return { isNew: false };
+    const status = statusAfter(report, update);
+    const values = { id, reportId: report.id, status, message: update.message, staffId: user.id };
+    await recordUpdate(sql, values, app.now());
+    if (report.userId) {
+      await notifyAuthor(app, sql, { userId: report.userId, kind: 'report', id: report.id });
+    }
+    return { isNew: true };
+  });
+}
+
+/** Leaves `updatedAt` alone, since the author would see it move. An `id` seen before adds nothing. */
+export function addNote(request, id, { text }) {
+  const { server: app, user } = request;
+  return withLockedReport(request, async (sql, report) => {
+    const earlier = await findNote(sql, report.id, id);
+    if (earlier) return { isNew: false, note: earlier };
+    await insertNote(sql, { id, reportId: report.id, text, staffId: user.id }, app.now());
+    return { isNew: true, note: await findNote(sql, report.id, id) };
+  });
+}
