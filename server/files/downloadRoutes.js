@@ -8,6 +8,10 @@ import { findFile } from './queries.js';
 const MIME_TYPES = { picture: 'image/jpeg', pdf: 'application/pdf' };
 const CACHE_FOR_A_YEAR = 'public, max-age=31536000, immutable';
 
+// With an ASCII fallback the real name always travels as UTF-8, which every phone reads alike.
+const dispositionOf = (name) =>
+  contentDisposition(name, { type: 'inline', fallback: name.replace(/[^ -~]/g, '_') });
+
 export function addDownloadRoutes(app) {
   const { sql, now } = app;
   const read = fileReader(sql);
@@ -27,7 +31,7 @@ export function addDownloadRoutes(app) {
     if (isPublic) reply.header('cache-control', CACHE_FOR_A_YEAR);
     if (reply.request.headers['if-none-match'] === etag) return reply.code(304).send();
 
-    if (name) reply.header('content-disposition', contentDisposition(name, { type: 'inline' }));
+    if (name) reply.header('content-disposition', dispositionOf(name));
     reply.type(MIME_TYPES[kind]).header('content-length', size);
     return reply.send(read({ id, column, size }));
   }

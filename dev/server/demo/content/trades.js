@@ -1,0 +1,103 @@
+import { pin } from '../places.js';
+
+export const SHOPS = [
+  {
+    name: 'Au Fournil de l’Orne',
+    category: 'Boulangerie',
+    description: 'Pain au levain, sablés et teurgoule le dimanche.',
+    address: '4 place de l’Église',
+    phone: '02 61 91 42 01',
+    hours: 'Mardi au samedi : 7 h – 19 h\nDimanche : 7 h – 13 h',
+    ...pin(3, 1),
+  },
+  {
+    name: 'L’Épicerie du bourg',
+    category: 'Alimentation',
+    description: 'Produits locaux, relais colis et livraison à domicile.',
+    address: '11 Grande Rue',
+    phone: '02 61 91 42 02',
+    website: 'https://epicerie.example.org',
+    hours: 'Lundi au samedi : 8 h 30 – 19 h 30',
+    ...pin(1, -2),
+  },
+  {
+    name: 'Boucherie du Bocage',
+    category: 'Boucherie et traiteur',
+    address: '18 Grande Rue',
+    phone: '02 61 91 42 03',
+    hours: 'Mardi au samedi : 8 h – 13 h, 15 h – 19 h',
+    ...pin(2, -3),
+  },
+  {
+    name: 'Café du Vieux Pont',
+    category: 'Café et restaurant',
+    description: 'Plat du jour le midi, terrasse au bord de l’eau.',
+    address: '2 rue du Moulin',
+    phone: '02 61 91 42 04',
+    hours: 'Mardi au dimanche : 7 h 30 – 20 h',
+    ...pin(-15, -8),
+  },
+  {
+    name: 'Salon Belle Mèche',
+    category: 'Coiffure',
+    address: '7 Grande Rue',
+    phone: '02 61 91 42 05',
+    hours: 'Mardi au samedi, sur rendez-vous',
+    ...pin(1, -1),
+  },
+  {
+    name: 'Ferme des Trois Chênes',
+    category: 'Vente à la ferme',
+    description: 'Cidre, jus de pomme, crème et œufs.',
+    address: 'Hameau du Mesnil',
+    phone: '06 39 98 22 06',
+    hours: 'Vendredi : 16 h – 19 h',
+    ...pin(45, 38),
+  },
+];
+
+export const BUSINESSES = [
+  {
+    name: 'Garage de la Vallée',
+    category: 'Automobile',
+    description: 'Entretien toutes marques et véhicule de prêt.',
+    address: '30 route de Caen',
+    phone: '02 61 91 43 01',
+    hours: 'Lundi au vendredi : 8 h – 18 h',
+    ...pin(10, 24),
+  },
+  {
+    name: 'Orne Plomberie',
+    category: 'Plomberie et chauffage',
+    description: 'Dépannage, chaudières et ramonage.',
+    phone: '06 39 98 23 02',
+  },
+  {
+    name: 'Menuiserie du Lavoir',
+    category: 'Menuiserie',
+    address: '9 rue du Lavoir',
+    phone: '02 61 91 43 03',
+    website: 'https://menuiserie.example.org',
+    ...pin(-10, -4),
+  },
+  {
+    name: 'Jardins du Val',
+    category: 'Paysagiste',
+    description: 'Taille, élagage et entretien à l’année.',
+    phone: '06 39 98 23 04',
+  },
+  {
+    name: 'Taxi du Val',
+    category: 'Taxi',
+    description: 'Gares, aéroports et transport médical conventionné.',
+    phone: '06 39 98 23 05',
+    hours: 'Tous les jours : 6 h – 22 h',
+  },
+  {
+    name: 'Électricité du Bocage',
+    category: 'Électricien',
+    address: '3 rue de la Gare',
+    phone: '02 61 91 43 06',
+    ...pin(12, 7),
+  },
+];

@@ -1,0 +1,23 @@
+const hex = (text) => Buffer.from(text, 'latin1').toString('hex');
+
+/** An A4 page with a title and lines of Latin-1 text. */
+export function onePagePdf(title, lines) {
+  const text = lines.map((line) => `T* <${hex(line)}> Tj`).join('\n');
+  const page = `BT /F1 20 Tf 60 770 Td 24 TL <${hex(title)}> Tj /F1 12 Tf T*\n${text}\nET`;
+  const objects = [
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
+    `<< /Length ${page.length} >>\nstream\n${page}\nendstream`,
+    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
+  ];
+
+  let body = '%PDF-1.4\n';
+  let index = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  for (const [position, object] of objects.entries()) {
+    index += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${position + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
+  return Buffer.from(body + index + trailer);
+}
