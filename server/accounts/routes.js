@@ -1,16 +1,18 @@
 import { profileSchema, signInSchema } from '../../rules/accounts.js';
 import { z } from '../../rules/zod.js';
 import { parseEdited } from '../editing/routes.js';
-import { ApiError } from '../http/errors.js';
 import { requireUser, sessionTokenOf } from '../http/guards.js';
+import { startAppleRevocations } from './appleTokens.js';
 import { presentUser } from './presentUser.js';
-import { findOrCreateUser, updateUser } from './queries.js';
-import { endSession, startSession } from './sessions.js';
+import { updateUser } from './queries.js';
+import { endSession } from './sessions.js';
+import { signIn } from './signIn.js';
 
 const SIGN_INS_A_MINUTE = 600;
 
 export async function accountRoutes(app) {
-  const { sql, identity, now } = app;
+  const { sql } = app;
+  await startAppleRevocations(app);
 
   for (const provider of ['apple', 'google']) {
     const options = {
@@ -18,12 +20,7 @@ export async function accountRoutes(app) {
       config: { rateLimit: { max: SIGN_INS_A_MINUTE } },
     };
     app.post(`/auth/${provider}`, options, async ({ body }) => {
-      if (!identity[provider]) {
-        throw new ApiError(401, 'provider_off', `Sign-in with ${provider} is not set up.`);
-      }
-      const { subject } = await identity[provider].verify(body);
-      const user = await findOrCreateUser(sql, { provider, providerSubject: subject }, now());
-      const token = await startSession(sql, user.id, now());
+      const { user, token } = await signIn(app, provider, body);
       return { token, needsProfile: user.displayName === null, user: presentUser(user) };
     });
   }

@@ -3,6 +3,7 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   provider text check (provider in ('apple', 'google')),
   provider_subject text,
+  encrypted_apple_token text,
   code text unique,
   display_name text,
   phone text,
@@ -12,6 +13,7 @@ create table users (
   deleted_at timestamptz(3),
   unique (provider, provider_subject)
 );
+create index on users (id) where role = 'staff';
 
 create table sessions (
   token_hash bytea primary key,
