@@ -1,0 +1,37 @@
+import { Text as NativeText } from 'react-native';
+
+const VARIANTS = {
+  display: 'font-heavy text-[32px] uppercase leading-[40px] tracking-[-1px]',
+  title: 'font-heavy text-[22px] uppercase leading-[28px] tracking-[-0.5px]',
+  heading: 'font-heavy text-xl',
+  strong: 'font-heavy text-base',
+  body: 'font-regular text-base',
+  label: 'font-heavy text-sm',
+  small: 'font-regular text-sm',
+  tag: 'font-heavy text-xs',
+  eyebrow: 'font-heavy text-xs uppercase tracking-[2px]',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  success: 'text-success',
+  violet: 'text-violet',
+  white: 'text-white',
+};
+
+// Titles start large. At twice their size, one long word would be wider than the phone.
+const LARGEST_SCALES = { display: 1.15, title: 1.3 };
+
+export function Text({ variant = 'body', tone = 'ink', className = '', ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_SCALES[variant] ?? 2}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
+}
