@@ -1,4 +1,5 @@
 import { eventSchema } from '../../rules/events.js';
+import { forResidents } from '../editing/forResidents.js';
 import { addEditingRoutes } from '../editing/routes.js';
 import { orNotFound } from '../http/errors.js';
 import { idParams } from '../http/params.js';
@@ -11,11 +12,13 @@ export async function eventRoutes(app) {
 
   app.get(
     '/events',
-    sharedAnswer(app, 'events', async () => ({ items: await listUpcomingEvents(sql, now()) })),
+    sharedAnswer(app, 'events', async () => ({
+      items: (await listUpcomingEvents(sql, now())).map(forResidents),
+    })),
   );
 
   app.get('/events/:id', { schema: { params: idParams } }, async ({ params }) =>
-    orNotFound(await findPublishedEvent(sql, params.id)),
+    forResidents(orNotFound(await findPublishedEvent(sql, params.id))),
   );
 
   app.get('/staff/events', async () => ({ items: await listAllEvents(sql, now()) }));

@@ -13,6 +13,6 @@ export function pdfName(typed) {
     .replace(/[/\\]/g, '-')
     .replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ')
     .trim()
-    .replace(/\.pdf$/i, '');
+    .replace(/ ?\.pdf$/i, '');
   return `${[...title].slice(0, MAX_NAME_LENGTH).join('') || 'document'}.pdf`;
 }

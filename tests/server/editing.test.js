@@ -54,3 +54,19 @@ test('a deleted item leaves the public list at once', async () => {
 
   assert.deepEqual((await api.guest.get('/news')).body.items, []);
 });
+
+test('a draft saved again answers 200 rather than 201', async () => {
+  const draft = { ...news, draftId: randomUUID() };
+
+  const first = await staff.post('/staff/news', draft);
+  const second = await staff.post('/staff/news', draft);
+
+  assert.deepEqual([first.status, second.status], [201, 200]);
+});
+
+test('an edit of an item that was deleted meanwhile is not found', async () => {
+  const { id, version } = await staff.create('/staff/news', news);
+  await staff.delete(`/staff/news/${id}`);
+
+  assert.equal((await staff.patch(`/staff/news/${id}`, { version, title: 'Late' })).status, 404);
+});
