@@ -5,7 +5,7 @@ import { z } from './zod.js';
 export const REPEATS = ['weekly', 'monthly', 'listed'];
 export const MAX_COLLECTION_DAYS = 1000;
 
-export const collectionLabel = text(1, 100);
+const collectionLabel = text(1, 100);
 export const collectionArea = optional(text(1, 100));
 
 function checkDays({ repeat, firstDay, lastDay, days, changes }, context) {
@@ -40,6 +40,14 @@ export const collectionSchema = z
       .default([]),
   })
   .superRefine(checkDays);
+
+/** One day of one collection, as an import gives it. */
+export const collectionDaySchema = z.object({
+  date: day,
+  label: collectionLabel,
+  area: collectionArea,
+  movedFrom: optional(day),
+});
 
 function weeklyDays({ firstDay, interval }, from, to) {
   const step = 7 * interval;

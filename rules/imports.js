@@ -57,11 +57,13 @@ export const IMPORT_PROBLEMS = [
   'missing_type', // the file does not say what type its entries are: choose one
   'month_first_dates', // `value` has its month first: save dates as day/month/year
   'nothing_to_import', // every row was skipped, or there is none
+  'other_sheet', // the workbook's sheet `value` was not read: save it as a file of its own
   'day_not_in_file', // the stored collection day `value` is not in the file: cancel it by hand if it is off
   // About one row, which is left out.
   'missing_value', // `field` is empty
   'too_long', // `field` is longer than the app allows
   'bad_value', // `field` cannot be `value`
+  'garbled_text', // an accent is damaged in `value`: type it again
   'bad_date', // `value` is not a full date
   'extra_cells', // the row has more cells than the header, such as `value`
   'unknown_type', // `value` is not association, shop, business or health: choose a type for such rows

@@ -3,7 +3,7 @@ import { addDays } from '../../rules/days.js';
 import { addEditingRoutes } from '../editing/routes.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { villageDay } from '../villageTime.js';
-import { listCollections } from './queries.js';
+import { listCollections, toCollectionRow } from './queries.js';
 
 const DAYS_AHEAD = 365;
 
@@ -35,10 +35,6 @@ export async function collectionRoutes(app) {
     kind: 'collections',
     table: 'collections',
     schema: collectionSchema,
-    toRow: (fields) => ({
-      ...fields,
-      days: sql.json(fields.days),
-      changes: sql.json(fields.changes),
-    }),
+    toRow: (fields) => toCollectionRow(sql, fields),
   });
 }
