@@ -43,10 +43,20 @@ async function encode({ data, info: { width, height, channels } }, { edge, maxBy
   return jpeg;
 }
 
+async function convert(bytes) {
+  const pixels = await decode(bytes);
+  return { jpeg: await encode(pixels, FULL), thumbnail: await encode(pixels, THUMBNAIL) };
+}
+
 /** Turns an uploaded picture into an upright JPEG and its thumbnail, both without metadata. */
-export function preparePicture(bytes) {
+export const preparePicture = (bytes) => oneAtATime(() => convert(bytes));
+
+/** The same for files that wait on disk. Each is read into memory only when its turn comes. */
+export async function preparePictures(files) {
+  if (files.length === 0) return [];
   return oneAtATime(async () => {
-    const pixels = await decode(bytes);
-    return { jpeg: await encode(pixels, FULL), thumbnail: await encode(pixels, THUMBNAIL) };
+    const pictures = [];
+    for (const file of files) pictures.push(await convert(await file.read()));
+    return pictures;
   });
 }

@@ -3,7 +3,7 @@ import { isHandled, MAX_PHOTOS } from '../../rules/reports.js';
 import { z } from '../../rules/zod.js';
 import { deleteRow } from '../editing/queries.js';
 import { conflict, invalid, orNotFound } from '../http/errors.js';
-import { preparePicture } from '../pictures.js';
+import { preparePictures } from '../pictures.js';
 import { notifyStaff } from '../push/personal.js';
 import { draftBody, findByDraft, lockOwnRow, submitOnce } from '../submissions.js';
 import { presentReport } from './presentReports.js';
@@ -24,13 +24,6 @@ const idList = z
   .pipe(z.array(id));
 const photoChoice = z.object({ keepPhotos: idList.optional() });
 
-// One after the other, so that no work is spent on the photos that follow a refused one.
-async function preparePhotos(files) {
-  const pictures = [];
-  for (const { bytes } of files) pictures.push(await preparePicture(bytes));
-  return pictures;
-}
-
 export function submitReport(request, reply, { fields, files }) {
   const { server: app, user } = request;
   const { draftId } = draftBody.parse(fields);
@@ -39,7 +32,7 @@ export function submitReport(request, reply, { fields, files }) {
   return submitOnce(request, reply, {
     kind: 'report',
     findEarlier: (sql) => findByDraft(sql, 'reports', user, draftId),
-    prepare: () => preparePhotos(files),
+    prepare: () => preparePictures(files),
     async store(sql, pictures) {
       const report = await insertReport(sql, values, app.now());
       await insertPhotos(sql, report.id, pictures);
@@ -65,7 +58,7 @@ async function checkEdit(sql, report, { fields, files }) {
 
 export async function editReport({ server: app, user, params }, form) {
   await checkEdit(app.sql, orNotFound(await findOwnReport(app.sql, user, params.id)), form);
-  const pictures = await preparePhotos(form.files);
+  const pictures = await preparePictures(form.files);
 
   // Staff may have taken the report up while its photos were prepared, so check again.
   return app.sql.begin(async (sql) => {

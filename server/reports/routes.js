@@ -7,7 +7,7 @@ import { idParams } from '../http/params.js';
 import { deleteReport, editReport, submitReport, withdrawReport } from './authorActions.js';
 import { presentReport, presentReports } from './presentReports.js';
 import { findOwnReport, findPhotoBytes, pageOwnReports } from './queries.js';
-import { readReportForm } from './readReportForm.js';
+import { withReportForm } from './withReportForm.js';
 
 const byId = { schema: { params: idParams } };
 const byPhotoId = { schema: { params: idParams.extend({ photoId: id }) } };
@@ -27,15 +27,16 @@ export async function reportRoutes(app) {
   );
 
   app.post('/reports', async (request, reply) => {
-    const report = await submitReport(request, reply, await readReportForm(request));
+    const report = await withReportForm(request, (form) => submitReport(request, reply, form));
     changes.announce('reports');
     return presentReport(sql, report);
   });
 
   app.patch('/reports/:id', byId, async (request) => {
-    const form = await readReportForm(request);
-    const { status } = withdrawal.parse(form.fields);
-    const report = status ? await withdrawReport(request) : await editReport(request, form);
+    const report = await withReportForm(request, (form) => {
+      const { status } = withdrawal.parse(form.fields);
+      return status ? withdrawReport(request) : editReport(request, form);
+    });
     changes.announce('reports');
     return presentReport(sql, report);
   });
