@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { id, optional } from '../../rules/fields.js';
 import {
   noteSchema,
@@ -25,6 +26,7 @@ import {
   listSavedReplies,
   pageInbox,
 } from './queries.js';
+import { reportsCsv } from './reportsCsv.js';
 import { addNote, addUpdate } from './staffActions.js';
 
 const filters = z.object({
@@ -33,6 +35,7 @@ const filters = z.object({
   number: optional(z.coerce.number().int()),
 });
 const inboxQuery = filters.extend({ cursor });
+const csvQuery = filters.extend({ language: optional(z.enum(['en', 'fr'])) });
 const noteParams = idParams.extend({ noteId: id });
 const addition = { schema: { params: idParams, body: z.looseObject({ draftId: optional(id) }) } };
 
@@ -50,6 +53,12 @@ export async function triageRoutes(app) {
   app.get('/staff/reports/map', { schema: { querystring: filters } }, async ({ query }) => {
     const [items, total] = await Promise.all([listPins(sql, query), countReports(sql, query)]);
     return { items, total };
+  });
+
+  app.get('/staff/reports.csv', { schema: { querystring: csvQuery } }, async ({ query }, reply) => {
+    reply.type('text/csv; charset=utf-8');
+    reply.header('content-disposition', 'attachment; filename="reports.csv"');
+    return Readable.from(reportsCsv(sql, query), { objectMode: false });
   });
 
   app.get('/staff/reports/:id', { schema: { params: idParams } }, readDetail);
