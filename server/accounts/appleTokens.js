@@ -1,6 +1,6 @@
 import { hkdfSync } from 'node:crypto';
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { queueJob } from '../jobs.js';
+import { createQueue, queueJob } from '../jobs.js';
 
 export const REVOCATION_QUEUE = 'revoke-apple-token';
 
@@ -38,8 +38,9 @@ export async function fetchAppleToken({ identity, settings, log }, subject, auth
 export const queueAppleRevocation = (boss, sql, encryptedToken) =>
   queueJob(boss, sql, REVOCATION_QUEUE, { encryptedToken }, RETRIES);
 
-export async function startAppleRevocations({ boss, identity, settings, log }) {
-  await boss.createQueue(REVOCATION_QUEUE);
+export async function startAppleRevocations(app) {
+  const { boss, identity, settings, log } = app;
+  await createQueue(app, REVOCATION_QUEUE);
   // While Apple's settings are missing, the jobs wait.
   if (!identity.apple?.revoke) return;
 

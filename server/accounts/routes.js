@@ -1,6 +1,7 @@
 import { profileSchema, signInSchema } from '../../rules/accounts.js';
 import { z } from '../../rules/zod.js';
 import { parseEdited } from '../editing/routes.js';
+import { orNotFound } from '../http/errors.js';
 import { requireUser, sessionTokenOf } from '../http/guards.js';
 import { startAppleRevocations } from './appleTokens.js';
 import { presentUser } from './presentUser.js';
@@ -35,7 +36,9 @@ export async function accountRoutes(app) {
   app.patch(
     '/me',
     { onRequest: requireUser, schema: { body: z.looseObject({}) } },
-    async ({ user, body }) =>
-      presentUser(await updateUser(sql, user.id, parseEdited(profileSchema, user, body))),
+    async ({ user, body }) => {
+      const profile = parseEdited(profileSchema, user, body);
+      return presentUser(orNotFound(await updateUser(sql, user.id, profile)));
+    },
   );
 }

@@ -6,7 +6,8 @@ export const voterHash = (secret, user, pollId) => identityHash(secret, user, `v
 export async function rememberVoter(sql, secret, user, now) {
   const votes = await sql`
     select poll_id from poll_votes join polls on polls.id = poll_id
-    where user_id = ${user.id} and closes_at > ${now}`;
+    where user_id = ${user.id} and closes_at > ${now}
+    for key share of polls`;
   for (const { pollId } of votes) {
     const formerVoter = { pollId, identityHash: voterHash(secret, user, pollId) };
     await sql`insert into former_voters ${sql(formerVoter)}`;

@@ -1,4 +1,5 @@
 import { conflict, invalid, orNotFound } from '../http/errors.js';
+import { lockAccount } from '../submissions.js';
 import { voterHash } from './formerVoters.js';
 import { stateOf } from './presentPoll.js';
 import { findPoll, talliesOfPoll } from './queries.js';
@@ -18,6 +19,7 @@ async function insertVote(sql, { user, secret, now }, pollId, optionIds) {
       from polls
       where id = ${pollId} and opens_at <= ${now} and ${now} < closes_at
         and option_ids @> ${optionIds}::uuid[] and (multiple or ${optionIds.length === 1})
+        and exists (select from users where id = ${user.id} and deleted_at is null for key share)
         and not exists (
           select from former_voters where identity_hash = ${voterHash(secret, user, pollId)})
       for share
@@ -48,6 +50,7 @@ function refusalOf(poll, optionIds, now) {
 export async function castVote(sql, viewer, pollId, optionIds) {
   const poll = await insertVote(sql, viewer, pollId, optionIds);
   if (!poll) {
+    await lockAccount(sql, viewer.user);
     throw refusalOf(orNotFound(await findPoll(sql, viewer, pollId)), optionIds, viewer.now);
   }
   // A statement does not read its own writes, so the tallies that it gives lack this vote.
