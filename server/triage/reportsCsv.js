@@ -24,7 +24,7 @@ const FRENCH_EXCEL = {
   record_delimiter: 'windows',
   quoted_match: /[,\t\r\n]/,
   escape_formulas: true,
-  cast: { number: (value) => ({ value: String(value).replace('.', ','), quoted_match: null }) },
+  cast: { number: (value) => String(value).replace('.', ',') },
 };
 
 // Sweden writes 2027-01-31 08:30, which every Excel reads as a date, with no doubt over the month.
