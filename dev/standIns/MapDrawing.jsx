@@ -1,5 +1,5 @@
-import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 import { useId } from 'react';
+import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 import { villageBox } from './mapProjection';
 import { useColours } from './useColours';
 
@@ -13,6 +13,7 @@ const ROADS =
 export function MapDrawing({ left, top, width, height, metresPerPoint }) {
   const colours = useColours();
   const streets = useId();
+  const fields = useId();
   const points = (count) => count * metresPerPoint;
 
   return (
@@ -36,9 +37,23 @@ export function MapDrawing({ left, top, width, height, metresPerPoint }) {
             opacity={0.3}
           />
         </Pattern>
+        <Pattern
+          id={fields}
+          width={620}
+          height={440}
+          patternUnits="userSpaceOnUse"
+          patternTransform="rotate(-24)"
+        >
+          <Path
+            d="M0 0h240v170H0Z M380 0h240v250H380Z M120 250h260v190H120Z"
+            fill={colours.success}
+            opacity={0.06}
+          />
+        </Pattern>
       </Defs>
       <Rect {...villageBox} fill={colours.card} />
       <Rect {...villageBox} fill={colours.success} opacity={0.1} />
+      <Rect {...villageBox} fill={`url(#${fields})`} />
       <Path d={WOODS} fill={colours.success} opacity={0.2} />
       <Circle r={1300} fill={`url(#${streets})`} />
       <G fill="none" strokeLinecap="round">
