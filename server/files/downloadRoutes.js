@@ -33,7 +33,8 @@ export function addDownloadRoutes(app) {
 
     if (name) reply.header('content-disposition', dispositionOf(name));
     reply.type(MIME_TYPES[kind]).header('content-length', size);
-    return reply.send(read({ id, column, size }));
+    // Fastify answers HEAD by reading the whole stream and dropping it.
+    return reply.send(read({ id, column, size: reply.request.method === 'HEAD' ? 0 : size }));
   }
 
   app.get('/files/:id', options, async (request, reply) => {

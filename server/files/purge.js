@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { createQueue } from '../jobs.js';
 import { deleteFilesUnusedSince, markUsedFiles } from './queries.js';
 
 export const PURGE_QUEUE = 'purge-files';
@@ -12,7 +13,7 @@ export async function purgeUnusedFiles(sql, now) {
 }
 
 export async function schedulePurge({ boss, sql, now }) {
-  await boss.createQueue(PURGE_QUEUE);
+  await createQueue({ sql, boss }, PURGE_QUEUE);
   await boss.schedule(PURGE_QUEUE, EVERY_NIGHT);
   await boss.work(PURGE_QUEUE, () => purgeUnusedFiles(sql, now()));
 }

@@ -97,3 +97,11 @@ test('an attachment is hidden again when its news is unpublished', async () => {
 
   assert.equal((await api.guest.get(url)).status, 404);
 });
+
+test('a HEAD request gives the size of the file', async () => {
+  const { url, item } = await newsWithPdf();
+
+  const { headers } = await fetch(api.url + url, { method: 'HEAD' });
+
+  assert.equal(Number(headers.get('content-length')), item.attachments[0].size);
+});
