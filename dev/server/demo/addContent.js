@@ -1,5 +1,6 @@
 import { villageDay } from '../../../server/villageTime.js';
 import { ASSOCIATIONS } from './content/associations.js';
+import { collectionsAfter } from './content/collections.js';
 import { EMERGENCY_NUMBERS, TOWN_HALL } from './content/contacts.js';
 import { eventsAfter } from './content/events.js';
 import { HEALTH_CONTACTS } from './content/health.js';
@@ -23,6 +24,7 @@ export async function addContent(app, { staff }) {
   await addAll('directory', BUSINESSES, { type: 'business' });
   await addAll('directory', HEALTH_CONTACTS, { type: 'health' });
   await addAll('emergency', EMERGENCY_NUMBERS);
+  await addAll('collections', collectionsAfter(today));
 
   const { version } = await staff.get('/staff/town-hall');
   await staff.patch('/staff/town-hall', { ...TOWN_HALL, version });

@@ -2,7 +2,7 @@ import { village } from '../../../rules/village.js';
 
 const rounded = (degrees) => Number(degrees.toFixed(6));
 
-/** A pin so many hundredths of the way from the centre to the east and north bounds. Negative goes west or south. */
+/** A pin in percent of the way from the centre to the bounds. Negative goes west or south. */
 export function pin(east, north) {
   const { centre, bounds } = village;
   const width = east < 0 ? centre.lng - bounds.west : bounds.east - centre.lng;

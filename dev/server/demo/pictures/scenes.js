@@ -27,7 +27,7 @@ export const SCENES = {
     at(150, 144, school, 1.15),
     at(36, 148, tree),
     at(274, 146, tree, 1.3),
-    at(262, 160, bench, 0.8),
+    at(246, 164, bench, 0.8),
   ),
   river: byDay(
     at(66, 108, cottage(SKY), 0.7),
