@@ -65,6 +65,7 @@ export const IMPORT_PROBLEMS = [
   'bad_value', // `field` cannot be `value`
   'garbled_text', // an accent is damaged in `value`: type it again
   'bad_date', // `value` is not a full date
+  'weekend', // the menu's day `value` is a Saturday or a Sunday
   'extra_cells', // the row has more cells than the header, such as `value`
   'unknown_type', // `value` is not association, shop, business or health: choose a type for such rows
   'conflicting_row', // row `value` is about the same thing, says otherwise, and was kept

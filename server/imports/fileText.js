@@ -7,7 +7,7 @@ globalThis.TextDecoder = TextDecoder;
 
 const PDF_OR_PICTURE = /^(%PDF|‰PNG|ÿØÿ|GIF8|[^]{4}ftyp)/;
 // No one types these: they are what an accent becomes in the wrong encoding.
-const GARBLED = /[\0\x80-\x9f\ufffd]|Ã[\xa0-\xbf]|[a-z][Ž‚Š]/g;
+const GARBLED = /\0.?\0|[\x80-\x9f\ufffd]|Ã[\xa0-\xbf]|[a-z][Ž‚Š]/g;
 const NOT_PLAIN = /[^\s!-~]/g;
 
 export const isGarbled = (text) => text.search(GARBLED) >= 0;

@@ -16,6 +16,7 @@ const MESSAGES = {
   bad_value: ({ field, value }) => `The ${field} cannot be "${value}".`,
   garbled_text: ({ value }) => `An accent is damaged in "${value}". Type it again.`,
   bad_date: ({ value }) => `"${value}" is not a date with its day, month and year.`,
+  weekend: ({ value }) => `${value} is a Saturday or a Sunday.`,
   extra_cells: ({ value }) => `"${value}" is past the last column. Check the row's separators.`,
   unknown_type: ({ value }) => `"${value}" is not association, shop, business or health.`,
   conflicting_row: ({ value }) => `Row ${value} is about the same thing, and was kept instead.`,
@@ -42,6 +43,7 @@ export const onlyGiven = (parsed, given) =>
 
 function codeOf({ message }) {
   if (message === 'required') return 'missing_value';
+  if (message === 'weekend') return 'weekend';
   return message.startsWith('tooLong') ? 'too_long' : 'bad_value';
 }
 

@@ -8,8 +8,10 @@ function entryKeys({ name, address, lat, lng }) {
   return (places.length > 0 ? places : ['']).map((place) => `${plain(name)}|${place}`);
 }
 
+/** A calendar knows no fractions of a second. */
 function eventKeys({ title, allDay, firstDay, startsAt }) {
-  return [`${plain(title) || title}|${allDay ? firstDay : new Date(startsAt).getTime()}`];
+  const start = allDay ? firstDay : Math.floor(new Date(startsAt) / 1000);
+  return [`${plain(title) || title}|${start}`];
 }
 
 export const collectionKey = ({ label, area }) => `${plain(label) || label}|${plain(area ?? '')}`;

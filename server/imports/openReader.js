@@ -22,6 +22,15 @@ const toError = ({ statusCode, code, message, fields, stack }) =>
 const exitError = (code, signal) =>
   signal ? refusal('file_too_complex') : new Error(`The file reader exited with code ${code}.`);
 
+function answerOf(child, job) {
+  for (const event of ['message', 'error', 'exit']) child.removeAllListeners(event);
+  return new Promise((resolve, reject) => {
+    child.on('message', resolve).on('error', reject);
+    child.on('exit', (code, signal) => reject(exitError(code, signal)));
+    child.send(job);
+  });
+}
+
 /**
  * Reads files one at a time in a process of their own, so that no file can hold up or exhaust
  * the API. The process starts with the first file, and ends when it has been idle for a while.
@@ -45,11 +54,9 @@ export function openReader() {
   async function read(job) {
     if (!child?.connected) child = startProcess();
     stopAfter(READER_TIME_LIMIT_MS);
-    const { result, error } = await new Promise((resolve, reject) => {
-      for (const event of ['message', 'error', 'exit']) child.removeAllListeners(event);
-      child.on('message', resolve).on('error', reject);
-      child.on('exit', (code, signal) => reject(exitError(code, signal)));
-      child.send(job);
+    const { result, error } = await answerOf(child, job).catch((failure) => {
+      stop();
+      throw failure;
     });
     stopAfter(IDLE_MS);
     if (error) throw toError(error);

@@ -9,10 +9,12 @@ import { occurrencesOf } from './occurrences.js';
 import { dayOf, timesOf, UnknownZoneError } from './times.js';
 
 const DAYS_AHEAD = 365;
+// Not where the line is folded, since those are part of its text.
+const TRAILING_SPACES = /(?<![ \t])[ \t]+(?=\n[^ \t])/g;
 
 function parseEvents(bytes) {
   if (isZip(bytes) || isOldOfficeFile(bytes)) throw refusal('not_a_calendar');
-  const text = fileText(bytes).trim();
+  const text = fileText(bytes).trim().replace(TRAILING_SPACES, '');
   if (!/^BEGIN:VCALENDAR/i.test(text)) throw refusal('not_a_calendar');
   try {
     const parsed = ICAL.parse(text);

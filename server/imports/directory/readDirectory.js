@@ -14,7 +14,7 @@ const spaced = (...parts) => parts.filter(Boolean).join(' ');
 function addressOf({ streetNumber, streetType, address, postcode, town }) {
   if (address === undefined && town === undefined) return undefined;
   const street = spaced(streetNumber, streetType, address?.replace(/,? ?\n\s*/g, ', '));
-  const place = spaced(postcode, town);
+  const place = spaced(postcode?.replace(/^(\d+)[ .,](\d{3})$/, '$1$2'), town);
   const namesPlace = postcode && plain(street).endsWith(plain(place));
   return namesPlace ? street : [street, place].filter(Boolean).join(', ');
 }

@@ -1,6 +1,8 @@
 import { readDays } from '../tables/dates.js';
+import { haveSameName } from '../tables/header.js';
 import { readTable, recordsOf } from '../tables/readTable.js';
 import { plain } from '../words.js';
+import { withTicksListed } from './allergens.js';
 import { COURSES, readLunch } from './readLunch.js';
 import { mealNamed, MENU_COLUMNS, namesAllergens } from './words.js';
 
@@ -58,7 +60,10 @@ function readRows(table, defaultSchool, findings) {
   if (lacksSchool) findings.report(null, 'missing_school');
   if (missing.length > 0 || lacksSchool) return;
 
-  const alsoFeeds = (field, header) => field === 'allergens' && namesAllergens(header);
+  const alsoFeeds = (field, header) =>
+    field === 'allergens'
+      ? namesAllergens(header)
+      : COURSES.includes(field) && haveSameName(header, columns[field]);
   const records = recordsOf(table, alsoFeeds);
   if (columns.dish) fillMergedCells(records);
   const { days, monthFirst } = readDays(records.map(({ date }) => date));
@@ -70,7 +75,7 @@ function readRows(table, defaultSchool, findings) {
 }
 
 export async function readMenus(bytes, { school, columns: picked = {} }, findings) {
-  const found = await readTable(bytes, MENU_COLUMNS, picked, findings);
+  const found = withTicksListed(await readTable(bytes, MENU_COLUMNS, picked, findings));
   const table = { ...found, columns: settleColumns(found, picked) };
   readRows(table, school, findings);
   return table;

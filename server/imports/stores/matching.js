@@ -1,6 +1,7 @@
+import { listEntries } from '../../directory/queries.js';
 import { identityMap } from '../identity.js';
 import { plain } from '../words.js';
-import { listEntries, listEventsStarting, listMenusOn, listSchools } from './queries.js';
+import { listEventsStarting, listMenusOn, listSchools } from './queries.js';
 
 // Each function gives `{ item, stored }` for every item: the stored row that it replaces, if any.
 

@@ -2,8 +2,6 @@
 export const lockForImport = (sql, table) =>
   sql`lock table ${sql(table)} in share row exclusive mode`;
 
-export const listEntries = (sql) => sql`select * from directory_entries order by id`;
-
 export const listSchools = (sql) => sql`select distinct school from menus order by school`;
 
 export const listMenusOn = (sql, dates) =>
@@ -12,7 +10,8 @@ export const listMenusOn = (sql, dates) =>
 export const listEventsStarting = (sql, { days, instants }) => sql`
   select * from events
   where first_day in (select unnest(${days}::text[])::date)
-    or starts_at in (select unnest(${instants}::text[])::timestamptz)
+    or date_trunc('second', starts_at) in (
+      select date_trunc('second', unnest(${instants}::text[])::timestamptz))
   order by id`;
 
 /** Adds `rows`, or replaces those whose id exists. A row that does not change keeps its version. */

@@ -39,13 +39,16 @@ export function distinctHeaders(cells) {
 
 /** Which header feeds each field: the picked one, or else the first of the field's usual names. */
 export function findColumns(headers, usualNames, picked) {
-  const free = headers.filter((header) => !Object.values(picked).includes(header));
+  const filled = headers.filter(Boolean);
+  const headerLike = (text) =>
+    filled.includes(text) ? text : filled.find((header) => text && plain(header) === plain(text));
+  const taken = Object.values(picked).map(headerLike);
+  const free = filled.filter((header) => !taken.includes(header));
   const byName = new Map(free.toReversed().map((header) => [nameOf(header), header]));
   const columns = {};
   for (const [field, names] of Object.entries(usualNames)) {
-    const candidates =
-      field in picked ? [picked[field]] : names.split(',').map((name) => byName.get(nameOf(name)));
-    columns[field] = candidates.find((header) => header && headers.includes(header)) ?? null;
+    const usual = names.split(',').map((name) => byName.get(nameOf(name)));
+    columns[field] = (field in picked ? headerLike(picked[field]) : usual.find(Boolean)) ?? null;
   }
   return columns;
 }

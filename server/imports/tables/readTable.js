@@ -15,7 +15,8 @@ function cellText(cell) {
     .normalize()
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[^\S\n]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^(\d+)\.0$/, '$1');
   return STANDS_FOR_NOTHING.test(text) ? '' : text;
 }
 
@@ -42,6 +43,17 @@ async function readSheets(bytes, isKnown) {
   });
 }
 
+const isSum = ([first, ...others]) =>
+  /^total$/i.test(first) && others.every((cell) => /^[\d., -]*$/.test(cell));
+
+function rowsUnder(header, rows) {
+  const repeatsHeader = (cells) => header.cells.every((cell, index) => cell === cells[index]);
+  const body = rows.filter(({ row, cells }) => row > header.row && !repeatsHeader(cells));
+  if (body.length > 0 && isSum(body.at(-1).cells)) body.pop();
+  if (body.length > MAX_IMPORT_ROWS) throw refusal('too_many_rows');
+  return body.map((row) => ({ ...row, extra: row.cells.slice(header.cells.length).find(Boolean) }));
+}
+
 /**
  * Reads a CSV or .xlsx file as `{ headers, columns, rows }`. A row is `{ row, cells, extra }`,
  * where `extra` is a cell past the last column, the sign that the others may have shifted.
@@ -54,22 +66,15 @@ export async function readTable(bytes, usualNames, picked, findings) {
     if (known > 0) findings.report(null, 'other_sheet', { value: name });
   }
 
-  const repeatsHeader = (cells) => header.cells.every((cell, index) => cell === cells[index]);
-  const body = rows.filter(({ row, cells }) => row > header.row && !repeatsHeader(cells));
-  if (body.length > MAX_IMPORT_ROWS) throw refusal('too_many_rows');
   if (header.cells.filter(Boolean).length > MAX_COLUMNS) throw refusal('file_too_complex');
-
   const headers = distinctHeaders(header.cells);
-  return {
-    headers,
-    columns: findColumns(headers, usualNames, picked),
-    rows: body.map((row) => ({ ...row, extra: row.cells.slice(headers.length).find(Boolean) })),
-  };
+  const columns = findColumns(headers, usualNames, picked);
+  return { headers, columns, rows: rowsUnder(header, rows) };
 }
 
 /**
  * A table's rows by field. A field with no column is undefined, and an empty cell is ''.
- * `alsoFeeds(field, header)` says which unused columns add their lines to a field.
+ * `alsoFeeds(field, header)` says which unused columns add their text to a field.
  */
 export function recordsOf({ headers, columns, rows }, alsoFeeds) {
   const used = Object.values(columns);
@@ -83,7 +88,7 @@ export function recordsOf({ headers, columns, rows }, alsoFeeds) {
   return rows.map(({ row, cells, extra }) => {
     const record = { row, extra };
     for (const [field, indexes] of sources) {
-      record[field] = indexes.flatMap((index) => cells[index] || []).join('\n');
+      record[field] = indexes.flatMap((index) => cells[index] || []).join(', ');
     }
     return record;
   });
