@@ -1,0 +1,35 @@
+import { Client } from 'undici';
+
+export const MAX_IN_FLIGHT = 1000;
+const TIMEOUT_MS = 10_000;
+
+/** A gateway in front of the service may answer with a page, and then only its status counts. */
+function parseJson(text) {
+  try {
+    return JSON.parse(text || '{}');
+  } catch {
+    return {};
+  }
+}
+
+/** One kept connection to `origin`. `post` rejects only when no answer comes. */
+export function http2Service(origin, tls) {
+  const client = new Client(origin, {
+    allowH2: true,
+    pipelining: MAX_IN_FLIGHT,
+    // Until the service names its own limit. APNs refuses a second stream before it has seen a key.
+    maxConcurrentStreams: 1,
+    connect: { ...tls, timeout: TIMEOUT_MS },
+    headersTimeout: TIMEOUT_MS,
+    bodyTimeout: TIMEOUT_MS,
+  });
+
+  async function post(path, headers, body) {
+    // Without `idempotent` and `blocking`, undici sends POSTs one at a time.
+    const request = { method: 'POST', path, headers, body, idempotent: true, blocking: false };
+    const response = await client.request(request);
+    const answer = parseJson(await response.body.text());
+    return { status: response.statusCode, headers: response.headers, answer };
+  }
+  return { post };
+}
