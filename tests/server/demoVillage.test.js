@@ -24,6 +24,7 @@ for (const path of [
   '/menus',
   '/directory',
   '/emergency',
+  '/alerts/active',
   '/me/reports',
   '/me/ideas',
 ]) {

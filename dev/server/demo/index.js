@@ -1,3 +1,4 @@
+import { addAlerts } from './addAlerts.js';
 import { addContent } from './addContent.js';
 import { addIdeas } from './addIdeas.js';
 import { addNews } from './addNews.js';
@@ -19,6 +20,7 @@ export async function addDemoVillage(app) {
     addReports(app, { ...people, pictures }),
     addIdeas(app, people),
     addPolls(app, people),
+    addAlerts(app, people),
     addMissedSearches(app),
   ]);
   // Phones come last, so that a year of replies is not pushed to them.
