@@ -1,39 +1,33 @@
-import ical from 'ical-generator';
 import { addDays } from '../../rules/days.js';
 import { textsIn } from '../texts.js';
-import { printable } from './printable.js';
+import { calendarTime, writeCalendar } from './writeCalendar.js';
 
 /** In iCalendar, an all-day event ends on the day after its last. */
-const datesOf = ({ allDay, firstDay, lastDay, startsAt, endsAt }) =>
-  allDay
-    ? { allDay, start: new Date(firstDay), end: new Date(addDays(lastDay, 1)) }
-    : { start: startsAt, end: endsAt };
-
-function locationOf({ placeName, lat, lng }) {
-  if (placeName === null && lat === null) return null;
-  return {
-    ...(placeName !== null && { title: printable(placeName) }),
-    ...(lat !== null && { geo: { lat, lon: lng } }),
-  };
+function datesOf({ allDay, firstDay, lastDay, startsAt, endsAt }) {
+  if (allDay) {
+    return [
+      ['dtstart', 'date', firstDay],
+      ['dtend', 'date', addDays(lastDay, 1)],
+    ];
+  }
+  return [
+    ['dtstart', 'date-time', calendarTime(startsAt)],
+    ['dtend', 'date-time', calendarTime(endsAt)],
+  ];
 }
 
 export function eventsFeed(events, publicUrl, now) {
-  const calendar = ical({
-    name: textsIn()('feeds.events'),
-    prodId: { company: 'Village Civic', product: 'Events' },
-  });
-  for (const event of events) {
-    calendar.createEvent({
-      id: event.id,
-      sequence: event.version,
-      stamp: now,
-      summary: printable(event.title),
-      description: event.description && printable(event.description),
-      categories: event.category ? [{ name: printable(event.category) }] : [],
-      location: locationOf(event),
-      url: `${publicUrl}/pages/events/${event.id}`,
-      ...datesOf(event),
-    });
-  }
-  return calendar.toString();
+  const linesOf = (event) => [
+    ['uid', 'text', event.id],
+    ['sequence', 'integer', event.version],
+    ['dtstamp', 'date-time', calendarTime(now)],
+    ...datesOf(event),
+    ['summary', 'text', event.title],
+    ['description', 'text', event.description],
+    ['categories', 'text', event.category],
+    ['location', 'text', event.placeName],
+    ['geo', 'float', event.lat === null ? null : [event.lat, event.lng]],
+    ['url', 'uri', `${publicUrl}/pages/events/${event.id}`],
+  ];
+  return writeCalendar(textsIn()('feeds.events'), events.map(linesOf));
 }

@@ -8,7 +8,7 @@ import { printable } from './printable.js';
 const titleOf = ({ title }) => printable(title).replaceAll(']]>', ']]\u2060>');
 
 /** Readers take a description for HTML. */
-const descriptionOf = ({ body }) => escapeHtml(printable(body)).replace(/\r?\n/g, '<br>');
+const descriptionOf = ({ body }) => escapeHtml(printable(body)).replaceAll('\n', '<br>');
 
 export function newsFeed(news, publicUrl) {
   const title = textsIn()('feeds.news');

@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
-import ical from 'ical-generator';
 import { addDays, mondayOf } from '../../rules/days.js';
+import { calendarTime, writeCalendar } from '../feeds/writeCalendar.js';
 
 const EXAMPLES = {
   en: {
@@ -28,7 +28,7 @@ const EXAMPLES = {
       Longitude: '',
     }),
     events: { summary: 'Example event' },
-    collections: { summary: 'Example collection', repeating: { freq: 'WEEKLY', interval: 2 } },
+    collections: { summary: 'Example collection', rule: { freq: 'WEEKLY', interval: 2 } },
   },
   fr: {
     separator: ';',
@@ -55,7 +55,7 @@ const EXAMPLES = {
       Longitude: '',
     }),
     events: { summary: 'Événement exemple' },
-    collections: { summary: 'Collecte exemple', repeating: { freq: 'WEEKLY', interval: 2 } },
+    collections: { summary: 'Collecte exemple', rule: { freq: 'WEEKLY', interval: 2 } },
   },
 };
 
@@ -66,8 +66,19 @@ export function templateOf(kind, language, today) {
   const { [kind]: example, separator } = EXAMPLES[language];
   const monday = addDays(mondayOf(today), 7);
   if (kind === 'events' || kind === 'collections') {
-    const calendar = ical({ events: [{ ...example, start: new Date(monday), allDay: true }] });
-    return { name: `${kind}.ics`, mimeType: 'text/calendar', text: calendar.toString() };
+    const { summary, rule = null } = example;
+    const event = [
+      ['uid', 'text', `example-${kind}`],
+      ['dtstamp', 'date-time', calendarTime(new Date(today))],
+      ['dtstart', 'date', monday],
+      ['summary', 'text', summary],
+      ['rrule', 'recur', rule],
+    ];
+    return {
+      name: `${kind}.ics`,
+      mimeType: 'text/calendar',
+      text: writeCalendar(summary, [event]),
+    };
   }
   // Without the byte-order mark, Excel would garble the accents.
   const text = stringify([example(monday)], { header: true, bom: true, delimiter: separator });

@@ -49,6 +49,12 @@ test('a draft event stays out of the calendar', async () => {
   assert.doesNotMatch(await feedText('events.ics'), /VEVENT/);
 });
 
+test("a line break in an event's title starts no line of the calendar", async () => {
+  await staff.create('/staff/events', { ...fair, title: 'Fair\rSTATUS:CANCELLED' });
+
+  assert.doesNotMatch(await feedText('events.ics'), /^STATUS/m);
+});
+
 for (const name of ['news.xml', 'events.ics']) {
   test(`${name} is not sent again while it has not changed`, async () => {
     await staff.create('/staff/news', news);

@@ -80,6 +80,12 @@ test('an endless repeat stops a year ahead', async () => {
   assert.equal(startsOf(preview).at(-1), '2028-02-28T17:00');
 });
 
+test('a yearly 29 February skips the years that have none', async () => {
+  const file = calendarFile(choir('DTSTART;VALUE=DATE:20240229', 'RRULE:FREQ=YEARLY'));
+
+  assert.deepEqual(startsOf(await events.preview(file)), ['2028-02-29']);
+});
+
 test('an exception is left out', async () => {
   const file = calendarFile(choir(start, 'RRULE:FREQ=WEEKLY;COUNT=2', 'EXDATE:20270322T170000Z'));
 

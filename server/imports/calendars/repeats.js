@@ -20,6 +20,14 @@ function withinTimeLimit(work) {
   }
 }
 
+/** The library turns a 29 February that a year lacks into 1 March, where the standard skips it. */
+function isInMonthOfRule(wall, { freq, parts }, start) {
+  const monthOf = (time) => Number(time.slice(5, 7));
+  if (parts.BYMONTH) return parts.BYMONTH.includes(monthOf(wall));
+  const isAnniversary = freq === 'YEARLY' && Object.keys(parts).length === 0;
+  return !isAnniversary || monthOf(wall) === monthOf(start.wall);
+}
+
 /** Expands on the wall clock, so that 18:00 stays 18:00 when summer time ends. */
 function wallTimesOf(rule, start, lastDay) {
   const endless = rule.clone();
@@ -31,7 +39,7 @@ function wallTimesOf(rule, start, lastDay) {
     if (wall.slice(0, 10) > lastDay) break;
     if (walls.push(wall) > MAX_DATES_PER_RULE) throw refusal('file_too_complex');
   }
-  return walls;
+  return walls.filter((wall) => isInMonthOfRule(wall, rule, start));
 }
 
 function startsOfRule(rule, { event, start, allDay }, horizon) {
