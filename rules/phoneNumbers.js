@@ -1,12 +1,15 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { village } from './village.js';
 
-const withoutSeparators = (typed) => typed.replace(/[\s.\-/()]/g, '');
+// A number pasted from a phone's contacts comes wrapped in invisible direction marks.
+const SEPARATORS = /[\s.\-/()\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
+
+const withoutSeparators = (typed) => typed.replace(SEPARATORS, '');
 
 function parse(typed) {
   const options = { defaultCountry: village.country, extract: false };
   const number = parsePhoneNumberFromString(withoutSeparators(typed), options);
-  return number?.isPossible() ? number : null;
+  return number?.isValid() ? number : null;
 }
 
 export const isFullNumber = (typed) => parse(typed) !== null;

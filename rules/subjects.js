@@ -10,6 +10,7 @@ export const SUBJECTS = [
   'menus',
   'news',
   'polls',
+  'replies',
   'reports',
   'town-hall',
 ];

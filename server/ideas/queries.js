@@ -27,6 +27,7 @@ export async function insertIdea(sql, values, now) {
 }
 
 export async function updateIdea(sql, id, values) {
-  const [idea] = await sql`update ideas set ${sql(values)} where id = ${id} returning *`;
+  const [idea] = await sql`
+    update ideas set ${sql(values)}, version = version + 1 where id = ${id} returning *`;
   return idea;
 }

@@ -2,7 +2,7 @@ import { optional } from '../../rules/fields.js';
 import { IDEA_STATUSES, ideaAnswerSchema, ideaSchema, isIdeaHandled } from '../../rules/ideas.js';
 import { z } from '../../rules/zod.js';
 import { deleteRow } from '../editing/queries.js';
-import { parseEdited } from '../editing/routes.js';
+import { editConflict, parseEdited } from '../editing/routes.js';
 import { conflict, orNotFound } from '../http/errors.js';
 import { requireUser } from '../http/guards.js';
 import { pageQuery } from '../http/paging.js';
@@ -26,7 +26,12 @@ function presentIdea({ id, draftId, title, text, theme, status, staffReply, crea
   return { id, draftId, title, text, theme, status, staffReply, createdAt };
 }
 
-const presentToStaff = (row) => ({ ...presentIdea(row), userId: row.userId, author: row.author });
+const presentToStaff = (row) => ({
+  ...presentIdea(row),
+  version: row.version,
+  userId: row.userId,
+  author: row.author,
+});
 
 async function authorRoutes(app) {
   app.addHook('onRequest', requireUser);
@@ -88,6 +93,7 @@ async function staffRoutes(app) {
   app.patch('/staff/ideas/:id', editById, async ({ params: { id }, body }) => {
     const answered = await app.sql.begin(async (sql) => {
       const idea = orNotFound(await lockRow(sql, 'ideas', id));
+      if ('version' in body && body.version !== idea.version) throw editConflict();
       const answer = parseEdited(ideaAnswerSchema, idea, body);
       await updateIdea(sql, id, answer);
       const hasChanged = answer.status !== idea.status || answer.staffReply !== idea.staffReply;

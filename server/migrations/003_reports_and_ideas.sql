@@ -73,6 +73,7 @@ create table saved_replies (
 
 create table ideas (
   id uuid primary key default gen_random_uuid(),
+  version integer not null default 1,
   user_id uuid references users,
   draft_id text,
   title text not null,

@@ -12,5 +12,8 @@ export async function findVisibleNews(sql, now, id) {
   return item;
 }
 
-export const pageAllNews = (sql, cursor) =>
-  newestFirst(sql, sql`select * from news where true`, 'createdAt', cursor);
+export function pageAllNews(sql, now, cursor) {
+  const query = sql`
+    select *, status = 'published' and published_at > ${now} as is_scheduled from news where true`;
+  return newestFirst(sql, query, 'createdAt', cursor);
+}

@@ -29,7 +29,7 @@ export async function newsRoutes(app) {
   });
 
   app.get('/staff/news', { schema: { querystring: pageQuery } }, async ({ query }) => {
-    const { items, nextCursor } = await pageAllNews(sql, query.cursor);
+    const { items, nextCursor } = await pageAllNews(sql, now(), query.cursor);
     return { items: await presentNews(sql, items), nextCursor };
   });
 

@@ -9,11 +9,16 @@ for (const [how, typed] of [
   ['no-break spaces', '02\u00a061\u202f91\u00a040\u00a000'],
   ['the country code and a bracketed zero', '+33 (0)2 61 91 40 00'],
   ['the international prefix', '0033 2 61 91 40 00'],
+  ['the direction marks that a contacts app adds', '\u202d02 61 91 40 00\u202c'],
 ]) {
   test(`a number written with ${how} can be dialled`, () => {
     assert.equal(dialable(typed), '+33261914000');
   });
 }
+
+test('a number with a digit missing is not a full number', () => {
+  assert.equal(isFullNumber('02 61 91 40 0'), false);
+});
 
 test('a sentence that holds a number is not a number', () => {
   assert.equal(isFullNumber('call 02 61 91 40 00'), false);
