@@ -63,7 +63,7 @@ export function createApi(http, { token, onReach, onSessionEnded }) {
 
     restartStallTimer();
     try {
-      const headers = { 'Content-Type': 'multipart/form-data' };
+      const headers = data instanceof FormData ? { 'Content-Type': 'multipart/form-data' } : {};
       return await request({
         method,
         url,

@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+import { dateAndTime, dayOf, dayRange, timeOf, weekdayAndDate } from './dates';
+
+export const firstDayOf = (event) => (event.allDay ? event.firstDay : dayOf(event.startsAt));
+
+const lastDayOf = (event) =>
+  event.allDay ? (event.lastDay ?? event.firstDay) : dayOf(event.endsAt ?? event.startsAt);
+
+const lastsOneDay = (event) => firstDayOf(event) === lastDayOf(event);
+
+function hoursOf({ allDay, startsAt, endsAt }) {
+  if (allDay) return t('events.allDay');
+  return endsAt ? `${timeOf(startsAt)} – ${timeOf(endsAt)}` : timeOf(startsAt);
+}
+
+/** For a row whose badge already shows the first day. */
+export const shortWhen = (event) =>
+  lastsOneDay(event) ? hoursOf(event) : dayRange(firstDayOf(event), lastDayOf(event));
+
+export function fullWhen(event) {
+  if (lastsOneDay(event))
+    return `${weekdayAndDate(firstDayOf(event))}, ${hoursOf(event).toLowerCase()}`;
+  if (event.allDay) return `${weekdayAndDate(event.firstDay)} – ${weekdayAndDate(event.lastDay)}`;
+  return t('events.fromTo', { from: dateAndTime(event.startsAt), to: dateAndTime(event.endsAt) });
+}

@@ -1,0 +1,35 @@
+import { findPhoneNumbersInText } from 'libphonenumber-js/min';
+import { village } from '../rules/village';
+
+// An address ends before the punctuation of the sentence around it.
+const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>«»"]*[^\s<>«»".,;:!?)\]]/gi;
+const EMAIL_ADDRESS = /\b[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
+
+const matchesOf = (text, pattern, toUrl) =>
+  [...text.matchAll(pattern)].map(({ 0: found, index }) => ({
+    start: index,
+    end: index + found.length,
+    url: toUrl(found),
+  }));
+
+/** Cuts a text into parts: plain `{ text }`, `{ text, url }` and `{ text, phone }`. */
+export function linkify(text) {
+  const links = [
+    ...matchesOf(text, WEB_ADDRESS, (found) => (/^www/i.test(found) ? `https://${found}` : found)),
+    ...matchesOf(text, EMAIL_ADDRESS, (found) => `mailto:${found}`),
+    ...findPhoneNumbersInText(text, village.country).map(({ startsAt, endsAt }) => ({
+      start: startsAt,
+      end: endsAt,
+      phone: text.slice(startsAt, endsAt),
+    })),
+  ].sort((a, b) => a.start - b.start);
+
+  const parts = [];
+  let position = 0;
+  for (const { start, end, ...target } of links) {
+    if (start < position) continue;
+    parts.push({ text: text.slice(position, start) }, { text: text.slice(start, end), ...target });
+    position = end;
+  }
+  return [...parts, { text: text.slice(position) }].filter((part) => part.text !== '');
+}
