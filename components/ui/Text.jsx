@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 const VARIANTS = {
   display: 'font-heavy text-[32px] uppercase leading-[40px] tracking-[-1px]',
   title: 'font-heavy text-[22px] uppercase leading-[28px] tracking-[-0.5px]',
+  headline: 'font-heavy text-2xl',
   heading: 'font-heavy text-xl',
   strong: 'font-heavy text-base',
   body: 'font-regular text-base',
@@ -24,7 +25,7 @@ const TONES = {
 };
 
 // Titles start large. At twice their size, one long word would be wider than the phone.
-const LARGEST_SCALES = { display: 1.15, title: 1.3 };
+const LARGEST_SCALES = { display: 1.15, title: 1.3, headline: 1.5 };
 
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }) {
   return (

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { ActionButton } from '../ui/Button';
+import { PermissionNotice } from '../ui/PermissionNotice';
+import { Wrap } from '../ui/Wrap';
+
+export function PhotoButtons({ limit, onPicked }) {
+  const { t } = useTranslation();
+  const { take, pick, denied } = usePhotoPicker(onPicked);
+  return (
+    <>
+      <Wrap>
+        <ActionButton
+          variant="outline"
+          className="grow"
+          icon="camera-outline"
+          label={t('photos.camera')}
+          action={take}
+        />
+        <ActionButton
+          variant="outline"
+          className="grow"
+          icon="images-outline"
+          label={t('photos.gallery')}
+          action={() => pick(limit)}
+        />
+      </Wrap>
+      {denied && <PermissionNotice message={t(`photos.denied.${denied}`)} />}
+    </>
+  );
+}

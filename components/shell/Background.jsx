@@ -1,0 +1,15 @@
+import { useReturnFromCamera } from '../../hooks/usePhotoPicker';
+import { useCollectionReminders } from '../../hooks/useCollectionReminders';
+import { useKeptSaved } from '../../hooks/useKeptSaved';
+import { useLiveUpdates } from '../../hooks/useLiveUpdates';
+import { usePushEvents } from '../../hooks/usePushEvents';
+
+/** The work that goes on whichever screen is open. It draws nothing, so it redraws nothing. */
+export function Background() {
+  useKeptSaved();
+  useLiveUpdates();
+  usePushEvents();
+  useCollectionReminders();
+  useReturnFromCamera();
+  return null;
+}

@@ -1,0 +1,28 @@
+import { Switch } from 'react-native';
+import { useColours } from '../../hooks/useColours';
+import { feel } from '../../utils/haptics';
+import { Row } from './Row';
+
+/** A thumb can tap the whole row. A screen reader finds the switch, which carries the label. */
+export function SwitchRow({ value, onChange, disabled, ...row }) {
+  const colours = useColours();
+
+  function change(next) {
+    feel.choice();
+    onChange(next);
+  }
+
+  const control = (
+    <Switch
+      aria-label={row.title}
+      value={value}
+      disabled={disabled}
+      onValueChange={change}
+      trackColor={{ true: colours.primary, false: colours.outline }}
+      thumbColor={colours.white}
+      ios_backgroundColor={colours.outline}
+      hitSlop={12}
+    />
+  );
+  return <Row {...row} trailing={control} />;
+}

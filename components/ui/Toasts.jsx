@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { hideToast } from '../../utils/toast';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+// Under the header, so that Back and SOS stay within reach.
+const HEADER_HEIGHT = 72;
+
+const LOOKS = {
+  success: { box: 'border-success', tone: 'success', icon: 'checkmark-circle' },
+  info: { box: 'border-accent', tone: 'accent', icon: 'information-circle' },
+  error: { box: 'border-danger', tone: 'danger', icon: 'alert-circle' },
+};
+
+function Message({ type, message, onRetry }) {
+  const { t } = useTranslation();
+  const { box, tone, icon } = LOOKS[type];
+
+  function retry() {
+    hideToast();
+    onRetry();
+  }
+
+  return (
+    <View className={`w-11/12 gap-2 rounded-2xl border-2 bg-background p-2 ${box}`}>
+      <View className="flex-row items-center gap-3 pl-2">
+        <Icon name={icon} tone={tone} size={26} />
+        <Text role="alert" variant="strong" className="flex-1">
+          {message}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={hideToast} />
+      </View>
+      {onRetry && <Button icon="refresh" label={t('common.retry')} onPress={retry} />}
+    </View>
+  );
+}
+
+// A hidden toast stays mounted, where a screen reader would still find it.
+const render = ({ type, text1, props, isVisible }) =>
+  isVisible && <Message type={type} message={text1} onRetry={props.onRetry} />;
+
+const CONFIG = { success: render, info: render, error: render };
+
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + HEADER_HEIGHT} />;
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { schoolDays, schoolWeekOf } from '../utils/canteenWeek';
+import { useToday } from './useNow';
+import { usePreference } from './usePreference';
+import { useRead } from './useRead';
+
+/** One school's menus, a week at a time. `pathOf(monday)` says where to read a week. */
+export function useMenuWeek(pathOf) {
+  const today = useToday();
+  const [chosenMonday, setMonday] = useState(null);
+  const [chosenSchool, setSchool] = usePreference('school', null);
+  const monday = chosenMonday ?? schoolWeekOf(today);
+  const read = useRead(pathOf(monday));
+
+  const schools = read.data?.schools ?? [];
+  const school = schools.includes(chosenSchool) ? chosenSchool : schools[0];
+  const days = schoolDays(monday).map((day) => ({
+    day,
+    isToday: day === today,
+    menu: read.data?.items.find((menu) => menu.date === day && menu.school === school),
+  }));
+  return { read, monday, setMonday, schools, school, setSchool, days };
+}

@@ -1,0 +1,50 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useStorage } from '../context/StorageContext';
+import { errorMessage } from '../utils/messages';
+import { showError } from '../utils/toast';
+
+// Android may kill the app while the camera is open. This names the screen to come back to.
+const SCREEN_BEHIND_CAMERA = 'screenBehindCamera';
+
+export function useReturnFromCamera() {
+  const { preferences } = useStorage();
+  useEffect(() => {
+    const href = preferences.get(SCREEN_BEHIND_CAMERA);
+    if (!href) return;
+    preferences.remove(SCREEN_BEHIND_CAMERA);
+    router.navigate(href);
+  }, [preferences]);
+}
+
+/** Hands `onPicked` the names of new photos. `denied` is null, `camera` or `gallery`. */
+export function usePhotoPicker(onPicked) {
+  const { photos } = useServices();
+  const { preferences } = useStorage();
+  const pathname = usePathname();
+  const [denied, setDenied] = useState(null);
+
+  const onRecovered = useEffectEvent((names) => names.length > 0 && onPicked(names));
+  useEffect(() => {
+    photos.recover().then(
+      (names) => onRecovered(names),
+      () => showError(errorMessage('bad_picture')),
+    );
+  }, [photos]);
+
+  async function open(source, launch) {
+    await preferences.set(SCREEN_BEHIND_CAMERA, pathname);
+    const { status, names } = await launch().finally(() =>
+      preferences.remove(SCREEN_BEHIND_CAMERA),
+    );
+    setDenied(status === 'denied' ? source : null);
+    if (status === 'picked') await onPicked(names);
+  }
+
+  return {
+    denied,
+    take: () => open('camera', photos.take),
+    pick: (limit) => open('gallery', () => photos.pick(limit)),
+  };
+}

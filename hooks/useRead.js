@@ -1,0 +1,68 @@
+import { useId } from 'react';
+import useSWR, { unstable_serialize as serializeKey, useSWRConfig } from 'swr';
+import { useContent } from '../context/ContentContext';
+import { useApi } from '../context/SessionContext';
+import { useStorage } from '../context/StorageContext';
+import { EVERYONE } from '../utils/answers';
+import { RequestError } from '../utils/api';
+import { isPersonal, withQuery } from '../utils/paths';
+
+const NOT_FOUND = new RequestError({ code: 'not_found', status: 404 });
+
+/**
+ * Reads `path`: the saved answer at once, and a fresh one behind it. A null path reads nothing.
+ * Where the API pages, `loadMore` adds the next page, and a refresh reads every loaded page again.
+ */
+export function useRead(path) {
+  const api = useApi();
+  const { answers } = useStorage();
+  const { reader } = useContent();
+  const { cache } = useSWRConfig();
+  const key = path && { path, owner: isPersonal(path) ? reader : EVERYONE };
+
+  async function withNextPage(list) {
+    const nextPath = withQuery(path, { cursor: list.nextCursor });
+    const page = await answers.read(api, { ...key, path: nextPath });
+    return { ...page, items: [...list.items, ...page.items] };
+  }
+
+  async function readLoadedPages() {
+    const loadedCount = cache.get(serializeKey(key))?.data?.items?.length ?? 0;
+    let answer = await answers.read(api, key);
+    while (answer.nextCursor && answer.items.length < loadedCount)
+      answer = await withNextPage(answer);
+    return answer;
+  }
+
+  const fallbackData = key ? answers.peek(key) : undefined;
+  const { data, error, mutate } = useSWR(key, readLoadedPages, { fallbackData });
+
+  return {
+    data: error?.status === 404 ? undefined : data,
+    error,
+    /** Unlike a refresh in the background, this one fails aloud. */
+    reload: () => mutate(readLoadedPages(), { revalidate: false }),
+    loadMore: () => mutate(withNextPage(data), { revalidate: false }),
+  };
+}
+
+/** One item of a saved list, so that it opens offline. `itemPath` finds one that is not listed. */
+export function useListedItem(listPath, id, itemPath) {
+  const list = useRead(listPath);
+  const listed = list.data?.items.find((item) => item.id === id);
+  const alone = useRead(!listed && itemPath ? itemPath : null);
+
+  if (listed) return { data: listed, reload: list.reload };
+  if (itemPath) return alone;
+  return { error: list.error ?? (list.data && NOT_FOUND), reload: list.reload };
+}
+
+/** Reads `path` afresh and then leaves it alone, for a form to start from. */
+export function useReadOnce(path) {
+  const api = useApi();
+  const { reader } = useContent();
+  const form = useId();
+  const key = path && { form, source: path, owner: reader };
+  const { data, error, mutate } = useSWR(key, () => api.get(path));
+  return { data, error, reload: () => mutate(api.get(path), { revalidate: false }) };
+}
