@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditForm } from '../../../components/form/EditForm';
+import {
+  ReportFields,
+  reportFormSchema,
+  reportValues,
+} from '../../../components/reports/ReportFields';
+import { ReportScreen } from '../../../components/reports/ReportScreen';
+import { useServices } from '../../../context/ServicesContext';
+import { useApi } from '../../../context/SessionContext';
+import { useMine } from '../../../hooks/useMine';
+import { editReport } from '../../../utils/deliver';
+
+export default function EditReport() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { photos } = useServices();
+  const [progress, setProgress] = useState(null);
+
+  const save = (id, values) =>
+    editReport({ api, photos, onProgress: setProgress }, id, values).finally(() =>
+      setProgress(null),
+    );
+
+  return (
+    <ReportScreen read={useMine('reports')} title={t('common.edit')}>
+      {(report) => (
+        <EditForm
+          path={`/reports/${report.id}`}
+          schema={reportFormSchema}
+          values={reportValues(report)}
+          save={(values) => save(report.id, values)}
+          progress={progress}
+        >
+          <ReportFields />
+        </EditForm>
+      )}
+    </ReportScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { EntryRow } from '../../components/directory/EntryRow';
+import { EventRow } from '../../components/events/EventRow';
+import { PageRow } from '../../components/info/PageRow';
+import { NewsRow } from '../../components/news/NewsRow';
+import { NothingFound } from '../../components/search/NothingFound';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
+import { Screen } from '../../components/ui/Screen';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { useRead } from '../../hooks/useRead';
+import { useSearch } from '../../hooks/useSearch';
+import { village } from '../../rules/village';
+import { underHeadings } from '../../utils/lists';
+
+const ROWS = {
+  info: (page) => <PageRow page={page} />,
+  events: (event) => <EventRow event={event} />,
+  news: (item) => <NewsRow item={item} />,
+  directory: (entry) => <EntryRow entry={entry} />,
+};
+
+const itemsOf = (lists) =>
+  Object.entries(lists).flatMap(
+    ([group, list]) => list?.items.map((item) => ({ ...item, group })) ?? [],
+  );
+
+export default function Search() {
+  const { t } = useTranslation();
+  const news = useRead('/news');
+  const { data: info } = useRead('/info');
+  const { data: events } = useRead('/events');
+  const { data: directory } = useRead('/directory');
+  const { results, box } = useSearch(itemsOf({ info, events, news: news.data, directory }), 'all');
+
+  return (
+    <Screen eyebrow={village.name} title={t('search.title')}>
+      <List
+        read={news}
+        items={underHeadings(results ?? [], ({ group }) => t(`search.groups.${group}`))}
+        renderItem={(item) => ROWS[item.group](item)}
+        header={<SearchBox label={t('search.label')} autoFocus {...box} />}
+        empty={
+          results ? (
+            <NothingFound />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('search.prompt')}
+              hint={t('search.promptHint')}
+            />
+          )
+        }
+        footer={false}
+      />
+    </Screen>
+  );
+}

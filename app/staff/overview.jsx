@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { TOPIC_ICONS } from '../../components/alerts/topicIcons';
+import { Figure } from '../../components/overview/Figure';
+import { ReportsChart } from '../../components/overview/ReportsChart';
+import { KIND_LOOKS } from '../../components/staff/kinds';
+import { ActionButton } from '../../components/ui/Button';
+import { DetailScreen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useApi } from '../../context/SessionContext';
+import { useRead } from '../../hooks/useRead';
+import { TOPICS } from '../../rules/alerts';
+import { withQuery } from '../../utils/paths';
+
+export default function Overview() {
+  const { t, i18n } = useTranslation();
+  const api = useApi();
+  const { sharing } = useServices();
+
+  function duration(hours) {
+    if (hours === null) return '–';
+    return hours < 48
+      ? t('overview.hours', { hours: Math.ceil(hours) })
+      : t('overview.days', { days: Math.round(hours / 24) });
+  }
+
+  async function exportReports() {
+    const csv = await api.get(withQuery('/staff/reports.csv', { language: i18n.language }));
+    // Reading an answer as text drops its byte order mark, without which Excel garbles accents.
+    const text = csv.replace(/^\ufeff?/, '\ufeff');
+    await sharing.shareFile({ name: t('overview.exportFile'), mimeType: 'text/csv', text });
+  }
+
+  return (
+    <DetailScreen
+      eyebrow={t('staff.title')}
+      title={t('staff.kinds.overview.title')}
+      read={useRead('/staff/overview')}
+    >
+      {({ waiting, reportsByMonth, medianHoursToResolve, reach, missedSearches }) => (
+        <>
+          <Section title={t('overview.waiting')}>
+            <Figure
+              href="/staff/reports"
+              {...KIND_LOOKS.reports}
+              title={t('overview.newReports')}
+              value={waiting.newReports}
+            />
+            <Figure
+              href="/staff/reports"
+              icon="construct-outline"
+              title={t('overview.openReports')}
+              value={waiting.openReports}
+            />
+            <Figure
+              href="/staff/ideas"
+              {...KIND_LOOKS.ideas}
+              title={t('overview.ideas')}
+              value={waiting.ideas}
+            />
+          </Section>
+          <Section title={t('overview.byMonth')}>
+            <ReportsChart months={reportsByMonth} />
+            <Figure
+              icon="timer-outline"
+              tone="success"
+              title={t('overview.median')}
+              value={duration(medianHoursToResolve)}
+            />
+            <ActionButton
+              variant="outline"
+              icon="download-outline"
+              label={t('overview.export')}
+              action={exportReports}
+            />
+          </Section>
+          <Section title={t('overview.reach')}>
+            {TOPICS.map((topic) => (
+              <Figure
+                key={topic}
+                icon={TOPIC_ICONS[topic]}
+                title={t(`alerts.topics.${topic}`)}
+                value={reach[topic]}
+              />
+            ))}
+          </Section>
+          <Section title={t('overview.missed')}>
+            {missedSearches.length === 0 && <Text tone="muted">{t('overview.noneMissed')}</Text>}
+            {missedSearches.map(({ query, count }) => (
+              <Figure key={query} title={query} value={count} />
+            ))}
+          </Section>
+        </>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { weekdayAndNumber } from '../../utils/dates';
+import { dotted } from '../../utils/lists';
+import { Card } from '../ui/Card';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Wrap } from '../ui/Wrap';
+
+const COURSES = ['starter', 'main', 'dessert'];
+
+function Allergens({ allergens, watched }) {
+  const { t } = useTranslation();
+  if (allergens.length === 0) {
+    return (
+      <Text variant="small" tone="muted">
+        {t('canteen.noAllergensListed')}
+      </Text>
+    );
+  }
+  return (
+    <Wrap>
+      {allergens.map((allergen) => {
+        const name = t(`canteen.allergens.${allergen}`);
+        return watched?.includes(allergen) ? (
+          <Tag key={allergen} tone="white" icon="warning" label={t('canteen.contains', { name })} />
+        ) : (
+          <Tag key={allergen} tone="warning" label={name} />
+        );
+      })}
+    </Wrap>
+  );
+}
+
+export function MenuCard({ day, menu, isToday, watched, ...card }) {
+  const { t } = useTranslation();
+  return (
+    <Card isHighlighted={isToday} {...card}>
+      <Text role="heading" aria-level={3} variant="eyebrow" tone="accent">
+        {dotted(weekdayAndNumber(day), isToday && t('dates.today'))}
+      </Text>
+      {COURSES.filter((course) => menu?.[course]).map((course) => (
+        <View key={course} className="flex-row items-baseline gap-3">
+          <Text variant="small" tone="muted" className="min-w-14">
+            {t(`fields.${course}`)}
+          </Text>
+          <Text variant={course === 'main' ? 'strong' : 'body'} className="flex-1">
+            {menu[course]}
+          </Text>
+        </View>
+      ))}
+      {menu ? (
+        <Allergens allergens={menu.allergens} watched={watched} />
+      ) : (
+        <Text tone="muted">{t('canteen.noMenu')}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCollections } from '../../hooks/useCollections';
+import { useEvents } from '../../hooks/useEvents';
+import { useMenuWeek } from '../../hooks/useMenuWeek';
+import { DIRECTORY_TYPES } from '../../rules/directory';
+import { IMPORT_FIELDS } from '../../rules/imports';
+import { valuesInUse } from '../../utils/lists';
+import { translatedOptions } from '../../utils/options';
+import { menusPath } from '../../utils/paths';
+import { ChoiceField } from '../form/ChoiceField';
+import { TextField } from '../form/TextField';
+import { Fold } from '../ui/Fold';
+import { ColumnPicker } from './ColumnPicker';
+
+function ColumnsField({ fields, preview: { headers, problems } }) {
+  const { t } = useTranslation();
+  const { value: columns, onChange } = useController({ name: 'columns' }).field;
+  const found = fields.filter((field) => columns[field]).map((field) => t(`fields.${field}`));
+  return (
+    <Fold
+      icon="grid-outline"
+      title={t('imports.columns')}
+      detail={found.join(', ')}
+      startsOpen={problems.some(({ code }) => code === 'missing_column')}
+    >
+      {fields.map((field) => (
+        <ColumnPicker
+          key={field}
+          field={field}
+          headers={headers}
+          value={columns[field] ?? null}
+          onChange={(header) => onChange({ ...columns, [field]: header })}
+        />
+      ))}
+    </Fold>
+  );
+}
+
+/** What the clerk can tell the importer that the file does not. */
+export function ImportChoices({ kind, preview }) {
+  const { t } = useTranslation();
+  const { schools } = useMenuWeek(menusPath);
+  const { events } = useEvents();
+  const { areas } = useCollections();
+  const hint = t('imports.fallbackHint');
+  return (
+    <>
+      {kind === 'menus' && (
+        <TextField name="school" label={t('fields.school')} hint={hint} suggestions={schools} />
+      )}
+      {kind === 'directory' && (
+        <ChoiceField
+          name="type"
+          label={t('fields.type')}
+          hint={hint}
+          options={translatedOptions(DIRECTORY_TYPES, 'directory.types')}
+        />
+      )}
+      {kind === 'events' && (
+        <TextField
+          name="category"
+          label={t('fields.category')}
+          hint={hint}
+          isOptional
+          suggestions={valuesInUse(events, 'category')}
+        />
+      )}
+      {kind === 'collections' && (
+        <TextField
+          name="area"
+          label={t('fields.area')}
+          hint={t('collections.areaHint')}
+          isOptional
+          suggestions={areas}
+        />
+      )}
+      {IMPORT_FIELDS[kind] && <ColumnsField fields={IMPORT_FIELDS[kind]} preview={preview} />}
+    </>
+  );
+}

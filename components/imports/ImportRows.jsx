@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { weekdayAndDate } from '../../utils/dates';
+import { fullWhen } from '../../utils/eventDates';
+import { dotted } from '../../utils/lists';
+import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+export function useProblemMessage() {
+  const { t } = useTranslation();
+  return ({ code, field, value, message }) =>
+    t(`imports.problems.${code}`, {
+      value,
+      field: field && t(`fields.${field}`),
+      defaultValue: message,
+    });
+}
+
+export function ProblemRow({ problem, isCalendar }) {
+  const { t } = useTranslation();
+  const problemMessage = useProblemMessage();
+  const place = t(isCalendar ? 'imports.eventNumber' : 'imports.rowNumber', {
+    number: problem.row,
+  });
+  return (
+    <Row
+      icon="alert-circle-outline"
+      tone="warning"
+      title={problem.row === null ? t('imports.toCheck') : place}
+    >
+      <Text tone="muted">{problemMessage(problem)}</Text>
+    </Row>
+  );
+}
+
+export function PreviewRow({ kind, item }) {
+  const { t } = useTranslation();
+  const allergens = item.allergens
+    ?.map((allergen) => t(`canteen.allergens.${allergen}`))
+    .join(', ');
+  const describe = {
+    menus: () => ({
+      title: dotted(weekdayAndDate(item.date), item.school),
+      detail: dotted(item.starter, item.main, item.dessert, allergens),
+    }),
+    directory: () => ({
+      title: item.name,
+      detail: dotted(item.category, item.address, item.phone, item.website),
+    }),
+    events: () => ({ title: item.title, detail: dotted(fullWhen(item), item.placeName) }),
+    collections: () => ({
+      title: weekdayAndDate(item.date),
+      detail: dotted(item.label, item.area),
+    }),
+  };
+  return (
+    <Row {...describe[kind]()}>
+      <Tag
+        tone={item.action === 'add' ? 'success' : 'accent'}
+        label={t(`imports.actions.${item.action}`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Bar } from '../ui/Bar';
+import { Card } from '../ui/Card';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+export function PollResults({ poll: { options, results, myOptionIds, multiple } }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} variant="eyebrow" tone="accent">
+        {t('polls.voteCount', { count: results.voteCount })}
+      </Text>
+      {options.map(({ id, label }) => {
+        const { percent } = results.options.find((result) => result.id === id);
+        return (
+          <View key={id} accessible className="mt-2 gap-1.5">
+            <View className="flex-row gap-3">
+              <Text className="flex-1">{label}</Text>
+              <Text variant="strong">{t('polls.percent', { percent })}</Text>
+            </View>
+            <Bar percent={percent} />
+            {myOptionIds?.includes(id) && (
+              <Tag tone="success" icon="checkmark" label={t('polls.yourChoice')} />
+            )}
+          </View>
+        );
+      })}
+      {multiple && (
+        <Text variant="small" tone="muted" className="mt-2">
+          {t('polls.overHundred')}
+        </Text>
+      )}
+    </Card>
+  );
+}
