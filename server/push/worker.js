@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { createQueue } from '../jobs.js';
+import { createQueue, startWorker } from '../jobs.js';
 import { dueDeliveryIds, nextDueAt } from './deliveries.js';
 import { MAX_IN_FLIGHT } from './http2Service.js';
 import { queueOf } from './queue.js';
@@ -47,24 +47,14 @@ async function queueNextTurn({ sql, boss, now }, job) {
 }
 
 export async function startPushWorkers(app) {
-  const closing = new AbortController();
-  app.addHook('preClose', async () => closing.abort());
-
-  async function work([{ data: job }]) {
-    try {
-      await sendForOneTurn(app, job, closing.signal);
-      await queueNextTurn(app, job);
-    } catch (err) {
-      app.log.warn({ err }, 'A push was interrupted, and will be tried again');
-      throw err;
-    }
-  }
-
   for (const queue of Object.keys(app.push).map(queueOf)) {
     await createQueue(app, queue, QUEUE_OPTIONS);
-    const workerId = await app.boss.work(queue, { pollingIntervalSeconds: 0.5 }, work);
+    const wake = startWorker(app, queue, async (job, closing) => {
+      await sendForOneTurn(app, job, closing);
+      await queueNextTurn(app, job);
+    });
     app.changes.onChange((subject) => {
-      if (SUBJECTS_THAT_PUSH.includes(subject)) app.boss.notifyWorker(workerId);
+      if (SUBJECTS_THAT_PUSH.includes(subject)) wake();
     });
   }
 }

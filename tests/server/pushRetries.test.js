@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { backOffSeconds } from '../../server/push/backOff.js';
+import { http2Service } from '../../server/push/http2Service.js';
 import { addPhones, alertDraft } from '../support/alerts.js';
 import { eventually } from '../support/eventually.js';
 import { channelsTo } from '../support/pushChannels.js';
@@ -135,6 +136,16 @@ test('with the service unreachable, the alert is stored and its push waits', asy
   await pushesSettled(api);
   const { pushed, delivery } = await read(alert);
   assert.deepEqual([pushed, delivery.pending], [false, 1]);
+});
+
+test('a connection that has gone silent is not used again', async () => {
+  const { post } = http2Service(service.address.origin, service.address.tls, 20);
+  holdPushes(service);
+  await assert.rejects(post('/', {}, 'first'));
+
+  await assert.rejects(post('/', {}, 'second'));
+
+  await eventually(() => assert.equal(service.connectionCount, 2));
 });
 
 test('the wait doubles with each attempt, up to a quarter of an hour', (t) => {

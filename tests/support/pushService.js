@@ -33,6 +33,7 @@ export async function startPushService({ maxConcurrentStreams = 1000 } = {}) {
     reset() {
       service.pushes = [];
       service.grants = [];
+      service.connectionCount = 0;
       service.answerPush = () => ({ status: 200 });
       service.answerGrant = () => ({ body: { access_token: `access-${service.grants.length}` } });
     },
@@ -58,6 +59,7 @@ export async function startPushService({ maxConcurrentStreams = 1000 } = {}) {
   }
 
   server.on('session', (session) => {
+    service.connectionCount++;
     sessions.add(session);
     session.on('close', () => sessions.delete(session));
   });
