@@ -2,18 +2,34 @@ const { transform } = require('jest-expo/jest-preset');
 
 const SOURCE_FILES = '\\.[jt]sx?$';
 
-function project(platform, folder, options) {
+function project(name, platform, options) {
   const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   return {
-    displayName: `${folder} on ${platform}`,
+    displayName: `${name} on ${platform}`,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     transform: { ...transform, [SOURCE_FILES]: ['babel-jest', { caller }] },
-    testMatch: [`<rootDir>/tests/${folder}/*.test.js?(x)`],
     ...options,
   };
 }
 
+const phone = { testMatch: ['<rootDir>/tests/phone/*.test.js?(x)'] };
+
+const screens = (files) => ({
+  testMatch: [`<rootDir>/tests/app/${files}.test.js?(x)`],
+  globalSetup: '<rootDir>/tests/app/support/compileStyles.cjs',
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setUp.js'],
+  // Metro turns this import into compiled styles. Jest needs telling where they are.
+  moduleNameMapper: { 'globals\\.css$': '<rootDir>/tests/app/support/styles.js' },
+});
+
 module.exports = {
-  projects: [project('ios', 'phone'), project('android', 'phone')],
+  testTimeout: 120_000,
+  projects: [
+    project('phone', 'ios', phone),
+    project('phone', 'android', phone),
+    project('app', 'ios', screens('*')),
+    // The screens have no code of their own for either platform, so the acceptance checks suffice.
+    project('app', 'android', screens('acceptance*')),
+  ],
 };

@@ -23,8 +23,13 @@ export function useLiveUpdates() {
 
   useEffect(() => {
     if (!isInFront || !isOnline) return;
-    // Catches up on what was missed. Waiting first makes it cost 304s, not a second download.
-    const onOpen = () => answers.readsUnderWay().then(refreshAll);
-    return openLiveSocket(url, { onOpen, onChange: refresh });
+    let isListening = true;
+    // Waiting first makes catching up cost 304s, not a second download.
+    const catchUp = () => answers.readsUnderWay().then(() => isListening && refreshAll());
+    const close = openLiveSocket(url, { onOpen: catchUp, onChange: refresh });
+    return () => {
+      isListening = false;
+      close();
+    };
   }, [url, isInFront, isOnline, answers, refresh, refreshAll]);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dotted } from '../../utils/lists';
 import { Bar } from '../ui/Bar';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
@@ -14,16 +15,22 @@ export function PollResults({ poll: { options, results, myOptionIds, multiple } 
       </Text>
       {options.map(({ id, label }) => {
         const { percent } = results.options.find((result) => result.id === id);
+        const share = t('polls.percent', { percent });
+        const mine = myOptionIds?.includes(id) && t('polls.yourChoice');
         return (
-          <View key={id} accessible className="mt-2 gap-1.5">
+          <View
+            key={id}
+            accessible
+            role="group"
+            aria-label={dotted(label, share, mine)}
+            className="mt-2 gap-1.5"
+          >
             <View className="flex-row gap-3">
               <Text className="flex-1">{label}</Text>
-              <Text variant="strong">{t('polls.percent', { percent })}</Text>
+              <Text variant="strong">{share}</Text>
             </View>
             <Bar percent={percent} />
-            {myOptionIds?.includes(id) && (
-              <Tag tone="success" icon="checkmark" label={t('polls.yourChoice')} />
-            )}
+            {mine && <Tag tone="success" icon="checkmark" label={mine} />}
           </View>
         );
       })}

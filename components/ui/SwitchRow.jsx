@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { useColours } from '../../hooks/useColours';
 import { feel } from '../../utils/haptics';
 import { Row } from './Row';
@@ -14,6 +14,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
 
   const control = (
     <Switch
+      role="switch"
       aria-label={row.title}
       value={value}
       disabled={disabled}
@@ -24,5 +25,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
       hitSlop={12}
     />
   );
-  return <Row {...row} trailing={control} />;
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => !disabled && change(!value)}>
+      <Row {...row} trailing={control} />
+    </Pressable>
+  );
 }

@@ -10,7 +10,8 @@ export function useContentSpacing() {
   const tabBarHeight = use(BottomTabBarHeightContext);
   return {
     paddingTop: 12,
-    paddingHorizontal: GUTTER,
+    paddingLeft: GUTTER,
+    paddingRight: GUTTER,
     paddingBottom: GUTTER + (tabBarHeight ?? insets.bottom),
   };
 }
