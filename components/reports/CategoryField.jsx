@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { REPORT_CATEGORIES } from '../../rules/reports';
 import { feel } from '../../utils/haptics';
 import { Field } from '../form/Field';
@@ -12,7 +13,7 @@ import { CATEGORY_ICONS } from './looks';
 export function CategoryField() {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name: 'category' });
-  const width = useWindowDimensions().fontScale > 1.15 ? 'basis-[45%]' : 'basis-[30%]';
+  const width = useLargeText() ? 'basis-[45%]' : 'basis-[30%]';
 
   function choose(category) {
     feel.choice();

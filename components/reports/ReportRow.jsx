@@ -27,7 +27,7 @@ export function ReportRow({ report, href, hasNewReply }) {
       </Text>
       <Wrap>
         <ReportStatus status={report.status} />
-        {hasNewReply && <Tag tone="white" icon="chatbubble" label={t('reports.newReply')} />}
+        {hasNewReply && <Tag tone="danger" icon="chatbubble" label={t('reports.newReply')} />}
       </Wrap>
     </Row>
   );

@@ -14,7 +14,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
 
   const control = (
     <Switch
-      role="switch"
+      accessible
       aria-label={row.title}
       value={value}
       disabled={disabled}

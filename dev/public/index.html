@@ -24,6 +24,13 @@
         max-width: 480px;
         margin: 0 auto;
       }
+      /* As on a phone, a text box grows with its text and a switch keeps its white thumb. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(+ input[role='switch']) {
+        background: white !important;
+      }
     </style>
   </head>
   <body>
