@@ -30,7 +30,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['tests/app/**', 'tests/phone/**'],
+    files: ['tests/app/**', 'tests/phone/**', 'tests/utils/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

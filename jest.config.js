@@ -26,6 +26,7 @@ const screens = (files) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
+    project('utils', 'ios', { testMatch: ['<rootDir>/tests/utils/*.test.js'] }),
     project('phone', 'ios', phone),
     project('phone', 'android', phone),
     project('app', 'ios', screens('*')),
