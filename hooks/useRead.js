@@ -13,7 +13,7 @@ const NOT_FOUND = new RequestError({ code: 'not_found', status: 404 });
  * Reads `path`: the saved answer at once, and a fresh one behind it. A null path reads nothing.
  * Where the API pages, `loadMore` adds the next page, and a refresh reads every loaded page again.
  */
-export function useRead(path) {
+export function useRead(path, { refreshInterval } = {}) {
   const api = useApi();
   const { answers } = useStorage();
   const { reader } = useContent();
@@ -35,7 +35,7 @@ export function useRead(path) {
   }
 
   const fallbackData = key ? answers.peek(key) : undefined;
-  const { data, error, mutate } = useSWR(key, readLoadedPages, { fallbackData });
+  const { data, error, mutate } = useSWR(key, readLoadedPages, { fallbackData, refreshInterval });
 
   return {
     data: error?.status === 404 ? undefined : data,
