@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { village } from '../../rules/village';
-import { schoolWeekOf } from '../../utils/canteenWeek';
+import { schoolDays, schoolWeekOf } from '../../utils/canteenWeek';
 import { dayOf } from '../../utils/dates';
 import {
   choose,
@@ -198,7 +198,7 @@ describe('a phone subscribed to weather only', () => {
 
 describe('in airplane mode, after one online session that opened only Home', () => {
   beforeEach(async () => {
-    const date = schoolWeekOf(dayOf(new Date()));
+    const date = schoolDays(schoolWeekOf(dayOf(new Date()))).at(-1);
     await api.staff.create('/staff/menus', { school: 'Les Tilleuls', date, main: 'Lentil pie' });
     await api.staff.create('/staff/emergency', { label: 'Duty doctor', number: '02 61 91 40 01' });
     await phone.open('/');
