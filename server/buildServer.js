@@ -11,6 +11,8 @@ import { loggerOptions } from './logging.js';
 import { ROUTES } from './routes.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
+// Counted from the last byte, so an upload may take as long as it needs while it keeps moving.
+const MAX_SILENCE_MS = 120_000;
 
 /**
  * Builds the API from the services that an entry point hands in. Routes read them from `app`.
@@ -29,6 +31,9 @@ export async function buildServer({
 }) {
   const app = Fastify({
     bodyLimit: MAX_JSON_BYTES,
+    connectionTimeout: MAX_SILENCE_MS,
+    // A request that still gets in during a shutdown is served like any other.
+    return503OnClosing: false,
     trustProxy: settings.trustProxy,
     logger: loggerOptions(logLevel),
     logController: new LogController({ disableRequestLogging: true }),

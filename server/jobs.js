@@ -61,3 +61,10 @@ export function startWorker(app, name, handle) {
   });
   return wake;
 }
+
+/** Runs `work` in one of the processes at each time that `cron` names, in UTC. */
+export async function startRecurringJob(app, name, cron, work) {
+  await createQueue(app, name);
+  await app.boss.schedule(name, cron);
+  startWorker(app, name, work);
+}

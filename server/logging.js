@@ -1,6 +1,10 @@
 import { PostgresError } from 'postgres';
 
-const stackFrames = (error) => error.stack?.split('\n').filter((line) => /^\s+at /.test(line));
+const stackFrames = ({ stack, message }) =>
+  stack
+    ?.replace(message, '')
+    .split('\n')
+    .filter((line) => /^\s+at /.test(line));
 
 /** PostgreSQL quotes the values that it refuses, so its errors are logged by code alone. */
 function describeError(error) {

@@ -61,6 +61,11 @@ export async function findByDraft(sql, table, user, draftId) {
   return row;
 }
 
+export async function findOwnRow(sql, table, user, id) {
+  const [row] = await sql`select * from ${sql(table)} where id = ${id} and user_id = ${user.id}`;
+  return row;
+}
+
 export async function lockOwnRow(sql, table, user, id) {
   const [row] = await sql`
     select * from ${sql(table)} where id = ${id} and user_id = ${user.id} for update`;

@@ -3,6 +3,8 @@ import en from '../locales/en.json' with { type: 'json' };
 import fr from '../locales/fr.json' with { type: 'json' };
 import { village } from '../rules/village.js';
 
+export const LANGUAGES = ['en', 'fr'];
+
 const i18n = createInstance();
 await i18n.init({
   resources: { en: { translation: en }, fr: { translation: fr } },

@@ -1,6 +1,6 @@
 import { hkdfSync } from 'node:crypto';
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { createQueue, queueJob } from '../jobs.js';
+import { createQueue, queueJob, startWorker } from '../jobs.js';
 
 export const REVOCATION_QUEUE = 'revoke-apple-token';
 
@@ -39,17 +39,12 @@ export const queueAppleRevocation = (boss, sql, encryptedToken) =>
   queueJob(boss, sql, REVOCATION_QUEUE, { encryptedToken }, RETRIES);
 
 export async function startAppleRevocations(app) {
-  const { boss, identity, settings, log } = app;
+  const { identity, settings } = app;
   await createQueue(app, REVOCATION_QUEUE);
   // While Apple's settings are missing, the jobs wait.
   if (!identity.apple?.revoke) return;
 
-  await boss.work(REVOCATION_QUEUE, async ([{ data }]) => {
-    try {
-      await identity.apple.revoke(await decrypt(settings.secret, data.encryptedToken));
-    } catch (err) {
-      log.warn({ err }, 'An Apple token was not revoked');
-      throw err;
-    }
-  });
+  startWorker(app, REVOCATION_QUEUE, async ({ encryptedToken }) =>
+    identity.apple.revoke(await decrypt(settings.secret, encryptedToken)),
+  );
 }

@@ -1,8 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { importPKCS8 } from 'jose';
 import { z } from 'zod';
-import { readVariables } from '../settings.js';
-import { StartupError } from '../startup.js';
+import { readAppleKey, readVariables } from '../settings.js';
 import { APPLE_ORIGIN, appleProvider } from './apple.js';
 import { identityTokenVerifier } from './identityTokens.js';
 
@@ -34,16 +31,6 @@ const GOOGLE = {
 
 const hasAny = (variables, env) => Object.keys(variables).some((name) => env[name]);
 
-async function readAppleKey(path) {
-  try {
-    return await importPKCS8((await readFile(path, 'utf8')).trim(), 'ES256');
-  } catch (error) {
-    throw new StartupError(
-      `APPLE_SIGN_IN_KEY_FILE must be the .p8 file that Apple gave (${error.message}).`,
-    );
-  }
-}
-
 async function appleFromSettings(env, origin) {
   if (!hasAny(APPLE_KEY, env)) {
     if (hasAny(APPLE_APP, env)) readVariables(APPLE_APP, env);
@@ -55,7 +42,7 @@ async function appleFromSettings(env, origin) {
     bundleId: variables.APPLE_BUNDLE_ID,
     teamId: variables.APPLE_TEAM_ID,
     keyId: variables.APPLE_SIGN_IN_KEY_ID,
-    privateKey: await readAppleKey(variables.APPLE_SIGN_IN_KEY_FILE),
+    privateKey: await readAppleKey(env, 'APPLE_SIGN_IN_KEY_FILE'),
   });
 }
 

@@ -3,17 +3,17 @@ import { subDays } from 'date-fns/subDays';
 
 export const SESSION_IDLE_DAYS = 180;
 
-const hashOf = (token) => hash('sha256', token, 'buffer');
+export const sessionHashOf = (token) => hash('sha256', token, 'buffer');
 
 export async function startSession(sql, userId, now) {
   const token = randomBytes(32).toString('base64url');
-  await sql`insert into sessions ${sql({ tokenHash: hashOf(token), userId, lastUsedAt: now })}`;
+  await sql`insert into sessions ${sql({ tokenHash: sessionHashOf(token), userId, lastUsedAt: now })}`;
   return token;
 }
 
 /** Read on every request, so that a removed role or an ended session stops working at once. */
 export async function findSessionUser(sql, token, now) {
-  const tokenHash = hashOf(token);
+  const tokenHash = sessionHashOf(token);
   const [user] = await sql`
     select users.*, last_used_at from sessions join users on users.id = user_id
     where token_hash = ${tokenHash} and last_used_at > ${subDays(now, SESSION_IDLE_DAYS)}`;
@@ -25,5 +25,5 @@ export async function findSessionUser(sql, token, now) {
 }
 
 export function endSession(sql, token) {
-  return sql`delete from sessions where token_hash = ${hashOf(token)}`;
+  return sql`delete from sessions where token_hash = ${sessionHashOf(token)}`;
 }

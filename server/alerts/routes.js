@@ -1,6 +1,6 @@
 import { findRow } from '../editing/queries.js';
 import { orNotFound } from '../http/errors.js';
-import { idParams } from '../http/params.js';
+import { byId } from '../http/params.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { startPushWorkers } from '../push/worker.js';
 import { presentAlert } from './presentAlert.js';
@@ -19,7 +19,7 @@ export async function alertRoutes(app) {
   );
 
   // An ended alert is served too: its notification may be tapped long after.
-  app.get('/alerts/:id', { schema: { params: idParams } }, async ({ params }) =>
+  app.get('/alerts/:id', byId, async ({ params }) =>
     presentAlert(orNotFound(await findRow(sql, 'alerts', params.id))),
   );
 

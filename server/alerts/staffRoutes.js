@@ -3,17 +3,16 @@ import { alertSchema } from '../../rules/alerts.js';
 import { optional, text } from '../../rules/fields.js';
 import { identityHash } from '../accounts/identityHash.js';
 import { countPhonesByTopic } from '../devices/queries.js';
-import { deleteRow, findRow } from '../editing/queries.js';
-import { editBody, editConflict, parseEdited } from '../editing/routes.js';
+import { findRow } from '../editing/queries.js';
+import { addDeleteRoute, editBody, editConflict, parseEdited } from '../editing/routes.js';
 import { orNotFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
 import { presentStaffAlert } from './presentAlert.js';
 import { endAlert, findStaffAlert, pageStaffAlerts } from './queries.js';
 import { editAlert, sendDraft } from './saving.js';
 
 const newAlertBody = alertSchema.extend({ draftId: optional(text(1, 100)) });
-const byId = { schema: { params: idParams } };
 
 export function addStaffAlertRoutes(app) {
   const { sql, now, changes, push, settings } = app;
@@ -60,9 +59,5 @@ export function addStaffAlertRoutes(app) {
     return readAlert(params.id);
   });
 
-  app.delete('/staff/alerts/:id', byId, async ({ params }, reply) => {
-    orNotFound(await deleteRow(sql, 'alerts', params.id));
-    changes.announce('alerts');
-    reply.code(204);
-  });
+  addDeleteRoute(app, { kind: 'alerts', table: 'alerts' });
 }

@@ -1,6 +1,6 @@
-import { hash } from 'node:crypto';
 import { TOPICS } from '../../rules/alerts.js';
 import { updateUser } from '../accounts/queries.js';
+import { sessionHashOf } from '../accounts/sessions.js';
 
 const GUEST = { userId: null, sessionHash: null, topics: ['general'] };
 
@@ -20,7 +20,7 @@ async function lockOwner(sql, sessionToken) {
   const [owner] = await sql`
     select user_id, token_hash as session_hash, alert_topics as topics
     from users join sessions on users.id = user_id
-    where token_hash = ${hash('sha256', sessionToken, 'buffer')}
+    where token_hash = ${sessionHashOf(sessionToken)}
     for share`;
   return owner ?? GUEST;
 }

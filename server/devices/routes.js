@@ -4,6 +4,7 @@ import { z } from '../../rules/zod.js';
 import { presentUser } from '../accounts/presentUser.js';
 import { orNotFound } from '../http/errors.js';
 import { allowGuest, requireUser, sessionTokenOf } from '../http/guards.js';
+import { LANGUAGES } from '../texts.js';
 import { registerDevice, setTopics, unregisterDevice } from './queries.js';
 
 // Twice the sign-ins: a phone registers as a guest, then again once signed in.
@@ -14,7 +15,7 @@ const tokenBody = z.object({ pushToken: text(1, 512) });
 // The phone's own `topics` are not read: its copy may be older than a choice made on another phone.
 const deviceBody = tokenBody.extend({
   platform: z.enum(['ios', 'android']),
-  language: optional(z.enum(['en', 'fr'])),
+  language: optional(z.enum(LANGUAGES)),
 });
 
 export async function deviceRoutes(app) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { id, optional } from '../../rules/fields.js';
 import { z } from '../../rules/zod.js';
 import { conflict, orNotFound } from '../http/errors.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
 import { deleteRow, findRow, insertRow, reorderRows, updateRow } from './queries.js';
 
 const newItemBody = z.looseObject({ draftId: optional(id) });
@@ -27,7 +27,7 @@ export function addEditingRoutes(app, options) {
   const { sql, changes } = app;
   const itemUrl = `/staff/${kind}/:id`;
 
-  app.get(itemUrl, { schema: { params: idParams } }, async ({ params }) =>
+  app.get(itemUrl, byId, async ({ params }) =>
     present(orNotFound(await findRow(sql, table, params.id))),
   );
 
@@ -50,9 +50,13 @@ export function addEditingRoutes(app, options) {
     return present(row);
   });
 
-  app.delete(itemUrl, { schema: { params: idParams } }, async ({ params }, reply) => {
-    orNotFound(await deleteRow(sql, table, params.id));
-    changes.announce(kind);
+  addDeleteRoute(app, { kind, table });
+}
+
+export function addDeleteRoute(app, { kind, table }) {
+  app.delete(`/staff/${kind}/:id`, byId, async ({ params }, reply) => {
+    orNotFound(await deleteRow(app.sql, table, params.id));
+    app.changes.announce(kind);
     reply.code(204);
   });
 }

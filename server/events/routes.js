@@ -2,7 +2,7 @@ import { eventSchema } from '../../rules/events.js';
 import { forResidents } from '../editing/forResidents.js';
 import { addEditingRoutes } from '../editing/routes.js';
 import { orNotFound } from '../http/errors.js';
-import { idParams } from '../http/params.js';
+import { byId } from '../http/params.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { findPublishedEvent, listAllEvents, listUpcomingEvents } from './queries.js';
 import { toEventRow } from './toEventRow.js';
@@ -17,7 +17,7 @@ export async function eventRoutes(app) {
     })),
   );
 
-  app.get('/events/:id', { schema: { params: idParams } }, async ({ params }) =>
+  app.get('/events/:id', byId, async ({ params }) =>
     forResidents(orNotFound(await findPublishedEvent(sql, params.id))),
   );
 

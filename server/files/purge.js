@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { createQueue } from '../jobs.js';
+import { startRecurringJob } from '../jobs.js';
 import { deleteFilesUnusedSince, markUsedFiles } from './queries.js';
 
 export const PURGE_QUEUE = 'purge-files';
@@ -12,8 +12,5 @@ export async function purgeUnusedFiles(sql, now) {
   await deleteFilesUnusedSince(sql, subDays(now, KEPT_DAYS));
 }
 
-export async function schedulePurge({ boss, sql, now }) {
-  await createQueue({ sql, boss }, PURGE_QUEUE);
-  await boss.schedule(PURGE_QUEUE, EVERY_NIGHT);
-  await boss.work(PURGE_QUEUE, () => purgeUnusedFiles(sql, now()));
-}
+export const schedulePurge = (app) =>
+  startRecurringJob(app, PURGE_QUEUE, EVERY_NIGHT, () => purgeUnusedFiles(app.sql, app.now()));

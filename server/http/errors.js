@@ -1,6 +1,23 @@
 import { ZodError } from 'zod';
 
 const UNIQUE_VIOLATION = '23505';
+const NO_CONNECTION = new Set([
+  'CONNECTION_CLOSED',
+  'CONNECTION_DESTROYED',
+  'CONNECTION_ENDED',
+  'CONNECT_TIMEOUT',
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+]);
+
+/** PostgreSQL calls an error FATAL when it ends or refuses a connection. */
+const isDatabaseDown = ({ code, severity }) => NO_CONNECTION.has(code) || severity === 'FATAL';
 
 /** A refusal. The app shows its own translation of `code`; `message` is for developers. */
 export class ApiError extends Error {
@@ -43,6 +60,7 @@ function toApiError(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'bad_request', error.message);
   }
+  if (isDatabaseDown(error)) return new ApiError(503, 'unavailable', 'The database is down.');
   return new ApiError(500, 'server_error', 'Something went wrong on the server.');
 }
 

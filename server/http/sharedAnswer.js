@@ -37,9 +37,13 @@ export function sharedAnswer(
     const entry = entries.get(key);
     if (entry && Math.abs(now - entry.loadedAt) < MAX_AGE_MS) return entry.answer;
 
-    const answer = load(request).then(async (content) => prepare(content, await entry?.answer));
-    entries.set(key, { loadedAt: now, answer });
-    answer.catch(() => entries.delete(key));
+    const answer = load(request).then((content) => prepare(content, entry?.prepared));
+    const newEntry = { loadedAt: now, answer };
+    entries.set(key, newEntry);
+    answer.then(
+      (prepared) => (newEntry.prepared = prepared),
+      () => entries.delete(key),
+    );
     return answer;
   }
 

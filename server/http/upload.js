@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ApiError } from './errors.js';
+import { ApiError, invalid } from './errors.js';
 
 const FIELD_LIMITS = { fields: 20, fieldSize: 20_000 };
 
@@ -47,12 +47,15 @@ async function readParts(request, { maxFiles, maxBytes }, keepFile) {
   return { fields, files };
 }
 
-/** Reads a multipart body whole: its text `fields` by name, and its `files` in order. */
-export const readUpload = (request, limits) =>
-  readParts(request, limits, async (part) => ({
+/** Reads a multipart body into memory: its text `fields` by name, and its one `file`. */
+export async function readUpload(request, maxBytes) {
+  const { fields, files } = await readParts(request, { maxFiles: 1, maxBytes }, async (part) => ({
     name: part.filename,
     bytes: await part.toBuffer(),
   }));
+  if (files.length === 0) throw invalid({ file: 'required' });
+  return { fields, file: files[0] };
+}
 
 /**
  * For uploads that many people send at once. Calls `work({ fields, files })` while the files wait

@@ -11,11 +11,6 @@ export function pageIdeaInbox(sql, { status, cursor }) {
   return newestFirst(sql, sql`${ideasWithAuthor(sql)} where ${matches}`, 'createdAt', cursor);
 }
 
-export async function findOwnIdea(sql, user, id) {
-  const [idea] = await sql`select * from ideas where id = ${id} and user_id = ${user.id}`;
-  return idea;
-}
-
 export async function findIdeaWithAuthor(sql, id) {
   const [idea] = await sql`${ideasWithAuthor(sql)} where id = ${id}`;
   return idea;

@@ -6,19 +6,24 @@ import { editConflict, parseEdited } from '../editing/routes.js';
 import { conflict, orNotFound } from '../http/errors.js';
 import { requireUser } from '../http/guards.js';
 import { pageQuery } from '../http/paging.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
 import { notifyAuthor } from '../push/personal.js';
-import { draftBody, findByDraft, lockOwnRow, lockRow, submitOnce } from '../submissions.js';
+import {
+  draftBody,
+  findByDraft,
+  findOwnRow,
+  lockOwnRow,
+  lockRow,
+  submitOnce,
+} from '../submissions.js';
 import {
   findIdeaWithAuthor,
-  findOwnIdea,
   insertIdea,
   pageIdeaInbox,
   pageOwnIdeas,
   updateIdea,
 } from './queries.js';
 
-const byId = { schema: { params: idParams } };
 const editById = { schema: { params: idParams, body: z.looseObject({}) } };
 const inboxQuery = pageQuery.extend({ status: optional(z.enum(IDEA_STATUSES)) });
 
@@ -42,7 +47,7 @@ async function authorRoutes(app) {
   });
 
   app.get('/ideas/:id', byId, async ({ user, params }) =>
-    presentIdea(orNotFound(await findOwnIdea(app.sql, user, params.id))),
+    presentIdea(orNotFound(await findOwnRow(app.sql, 'ideas', user, params.id))),
   );
 
   app.post('/ideas', { schema: { body: draftBody } }, async (request, reply) => {
@@ -97,9 +102,7 @@ async function staffRoutes(app) {
       const answer = parseEdited(ideaAnswerSchema, idea, body);
       await updateIdea(sql, id, answer);
       const hasChanged = answer.status !== idea.status || answer.staffReply !== idea.staffReply;
-      if (hasChanged && idea.userId) {
-        await notifyAuthor(app, sql, { userId: idea.userId, kind: 'idea', id });
-      }
+      if (hasChanged) await notifyAuthor(app, sql, { userId: idea.userId, kind: 'idea', id });
       return findIdeaWithAuthor(sql, id);
     });
     app.changes.announce('ideas');

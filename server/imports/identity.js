@@ -17,7 +17,7 @@ function eventKeys({ title, allDay, firstDay, startsAt }) {
 export const collectionKey = ({ label, area }) => `${plain(label) || label}|${plain(area ?? '')}`;
 
 /** What each kind of item is known by. Two items that share any key are the same thing. */
-export const KEYS_OF = {
+const KEYS_OF = {
   menus: ({ school, date }) => [`${plain(school)}|${date}`],
   directory: entryKeys,
   events: eventKeys,

@@ -45,18 +45,11 @@ function addImportRoutes(app, kind, reader) {
   const fieldsSchema = previewFields(kind);
 
   app.post(url, async (request) => {
-    const { fields, files } = await readUpload(request, {
-      maxFiles: 1,
-      maxBytes: MAX_IMPORT_BYTES,
-    });
-    if (files.length === 0) throw invalid({ file: 'required' });
+    const { fields, file } = await readUpload(request, MAX_IMPORT_BYTES);
     const options = fieldsSchema.parse({ ...fields, columns: parseColumns(fields.columns) });
-    const { entries, ...file } = await reader.read(kind, files[0].bytes, {
-      ...options,
-      now: now(),
-    });
+    const { entries, ...found } = await reader.read(kind, file.bytes, { ...options, now: now() });
     const { items, problems } = await STORES[kind].preview(sql, entries);
-    return { items, ...file, problems: [...file.problems, ...problems] };
+    return { items, ...found, problems: [...found.problems, ...problems] };
   });
 
   app.post(

@@ -1,6 +1,6 @@
 import { memberSchema } from '../../rules/members.js';
 import { ApiError, conflict, orNotFound } from '../http/errors.js';
-import { idParams } from '../http/params.js';
+import { byId } from '../http/params.js';
 import { listStaff, lockStaff, setRole } from './queries.js';
 
 export async function memberRoutes(app) {
@@ -13,7 +13,7 @@ export async function memberRoutes(app) {
     return member;
   });
 
-  app.delete('/staff/members/:id', { schema: { params: idParams } }, async ({ params }, reply) => {
+  app.delete('/staff/members/:id', byId, async ({ params }, reply) => {
     await app.sql.begin(async (sql) => {
       const staff = await lockStaff(sql);
       const { code } = orNotFound(staff.find(({ id }) => id === params.id));

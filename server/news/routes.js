@@ -4,7 +4,7 @@ import { addEditingRoutes } from '../editing/routes.js';
 import { checkFileIds } from '../files/checkFileIds.js';
 import { orNotFound } from '../http/errors.js';
 import { pageQuery } from '../http/paging.js';
-import { idParams } from '../http/params.js';
+import { byId } from '../http/params.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { presentNews, presentNewsItem } from './presentNews.js';
 import { findVisibleNews, pageAllNews, pageVisibleNews } from './queries.js';
@@ -23,7 +23,7 @@ export async function newsRoutes(app) {
     sharedAnswer(app, 'news', loadPage, { byUrl: true }),
   );
 
-  app.get('/news/:id', { schema: { params: idParams } }, async ({ params }) => {
+  app.get('/news/:id', byId, async ({ params }) => {
     const row = orNotFound(await findVisibleNews(sql, now(), params.id));
     return forResidents(await presentNewsItem(sql, row));
   });

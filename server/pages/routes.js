@@ -6,12 +6,12 @@ import { findPublishedEvent } from '../events/queries.js';
 import { idParams } from '../http/params.js';
 import { presentNewsItem } from '../news/presentNews.js';
 import { findVisibleNews } from '../news/queries.js';
-import { textsIn } from '../texts.js';
+import { LANGUAGES, textsIn } from '../texts.js';
 import { findTownHall } from '../townHall/queries.js';
 import { layout } from './layout.js';
 import { deletionPage, eventPage, newsPage, privacyPage } from './pages.js';
 
-const querystring = z.object({ language: z.enum(['en', 'fr']).default(village.language) });
+const querystring = z.object({ language: z.enum(LANGUAGES).default(village.language) });
 
 // No page runs a script, so none is allowed to.
 const contentSecurityPolicy = {

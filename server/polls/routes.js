@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { id, optional } from '../../rules/fields.js';
 import { pollSchema, voteSchema } from '../../rules/polls.js';
-import { deleteRow } from '../editing/queries.js';
-import { editBody } from '../editing/routes.js';
+import { addDeleteRoute, editBody } from '../editing/routes.js';
 import { notFound, orNotFound } from '../http/errors.js';
 import { allowGuest, requireUser } from '../http/guards.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { closePoll, editPoll, savePoll } from './editing.js';
 import { presentPoll } from './presentPoll.js';
@@ -58,9 +57,7 @@ export async function pollRoutes(app) {
 
   app.get('/staff/polls', ({ user }) => showList(user, listAllPolls));
 
-  app.get('/staff/polls/:id', { schema: { params: idParams } }, ({ user, params }) =>
-    showPoll(user, params.id),
-  );
+  app.get('/staff/polls/:id', byId, ({ user, params }) => showPoll(user, params.id));
 
   app.post('/staff/polls', { schema: { body: newPollBody } }, async ({ user, body }, reply) => {
     const pollId = body.draftId ?? randomUUID();
@@ -80,15 +77,11 @@ export async function pollRoutes(app) {
     },
   );
 
-  app.post('/staff/polls/:id/close', { schema: { params: idParams } }, async ({ user, params }) => {
+  app.post('/staff/polls/:id/close', byId, async ({ user, params }) => {
     await closePoll(sql, viewerOf(user), params.id);
     changes.announce('polls');
     return showPoll(user, params.id);
   });
 
-  app.delete('/staff/polls/:id', { schema: { params: idParams } }, async ({ params }, reply) => {
-    orNotFound(await deleteRow(sql, 'polls', params.id));
-    changes.announce('polls');
-    reply.code(204);
-  });
+  addDeleteRoute(app, { kind: 'polls', table: 'polls' });
 }

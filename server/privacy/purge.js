@@ -1,6 +1,6 @@
 import { sub } from 'date-fns/sub';
 import { SESSION_IDLE_DAYS } from '../accounts/sessions.js';
-import { createQueue } from '../jobs.js';
+import { startRecurringJob } from '../jobs.js';
 import { QUOTA_HOURS } from '../quota.js';
 
 export const PURGE_QUEUE = 'purge-expired';
@@ -17,11 +17,5 @@ export async function purgeExpired(sql, now) {
   await sql`delete from former_voters using polls where polls.id = poll_id and closes_at <= ${now}`;
 }
 
-export async function startPurges(app) {
-  const { sql, boss, now, log } = app;
-  await createQueue(app, PURGE_QUEUE);
-  await boss.schedule(PURGE_QUEUE, EVERY_HOUR);
-  await boss.work(PURGE_QUEUE, () =>
-    purgeExpired(sql, now()).catch((err) => log.error({ err }, 'Expired data was not purged')),
-  );
-}
+export const schedulePurge = (app) =>
+  startRecurringJob(app, PURGE_QUEUE, EVERY_HOUR, () => purgeExpired(app.sql, app.now()));

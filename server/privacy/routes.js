@@ -1,10 +1,10 @@
 import { requireUser } from '../http/guards.js';
 import { deleteAccount } from './deleteAccount.js';
 import { exportData } from './exportData.js';
-import { startPurges } from './purge.js';
+import { schedulePurge } from './purge.js';
 
 export async function privacyRoutes(app) {
-  await startPurges(app);
+  await schedulePurge(app);
   app.addHook('onRequest', requireUser);
 
   app.get('/me/export', ({ user }) => exportData(app.sql, user, app.now()));

@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { importPKCS8 } from 'jose';
 import { z } from 'zod';
-import { readVariables } from '../settings.js';
-import { StartupError } from '../startup.js';
+import { readAppleKey, readKeyFile, readVariables } from '../settings.js';
 import { apnsChannel } from './apns.js';
 import { fcmChannel } from './fcm.js';
 
@@ -28,24 +26,13 @@ const serviceAccountSchema = z.object({
   private_key: z.string(),
 });
 
-async function readKeyFile(env, variable, description, parse) {
-  const bytes = await readFile(env[variable]).catch((error) => {
-    throw new StartupError(`${variable} names a file that cannot be read (${error.code}).`);
-  });
-  // The parser's own message may quote the key.
-  return parse(new TextDecoder().decode(bytes).trim()).catch(() => {
-    throw new StartupError(`${variable} must name ${description}.`);
-  });
-}
-
 /** Gives null when push to iOS is off. The APPLE_ variables alone only turn on sign-in. */
 export async function readApnsSettings(env) {
   if (!env.APNS_KEY_ID && !env.APNS_KEY_FILE && !env.APNS_ENVIRONMENT) return null;
   const variables = readVariables(APNS_VARIABLES, env);
-  const parse = (text) => importPKCS8(text, 'ES256');
   return {
     origin: APNS_ORIGINS[variables.APNS_ENVIRONMENT],
-    key: await readKeyFile(env, 'APNS_KEY_FILE', 'the .p8 key that Apple issued', parse),
+    key: await readAppleKey(env, 'APNS_KEY_FILE'),
     keyId: variables.APNS_KEY_ID,
     teamId: variables.APPLE_TEAM_ID,
     bundleId: variables.APPLE_BUNDLE_ID,
@@ -59,7 +46,7 @@ async function parseServiceAccount(text) {
 }
 
 /** Gives null when push to Android is off. */
-export async function readFcmSettings(env) {
+async function readFcmSettings(env) {
   if (!env.FCM_SERVICE_ACCOUNT_FILE) return null;
   const description = "a service account's JSON key (not google-services.json)";
   return {

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { batchesOf } from '../batches.js';
 import { createQueue, startWorker } from '../jobs.js';
 import { dueDeliveryIds, nextDueAt } from './deliveries.js';
 import { MAX_IN_FLIGHT } from './http2Service.js';
@@ -15,12 +16,6 @@ const QUEUE_OPTIONS = { expireInSeconds: 50, retryLimit: 100, retryDelay: 2 };
 // A push is queued along with a change to one of these, so the worker need not wait for its poll.
 const SUBJECTS_THAT_PUSH = ['alerts', 'reports', 'ideas'];
 
-function inBatches(ids) {
-  return Array.from({ length: Math.ceil(ids.length / BATCH_SIZE) }, (_, index) =>
-    ids.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
-
 function logProblems(log, { platform }, outcomes) {
   const problems = outcomes.filter(({ result }) => result === 'refused' || result === 'retry');
   if (problems.length === 0) return;
@@ -29,7 +24,7 @@ function logProblems(log, { platform }, outcomes) {
 }
 
 async function sendForOneTurn(app, job, closing) {
-  const batches = inBatches(await dueDeliveryIds(app.sql, job, app.now()));
+  const batches = batchesOf(await dueDeliveryIds(app.sql, job, app.now()), BATCH_SIZE);
   const endsAt = performance.now() + TURN_MS;
   const isOver = () => closing.aborted || performance.now() > endsAt;
   const limit = pLimit(MAX_IN_FLIGHT / BATCH_SIZE);

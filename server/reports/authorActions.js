@@ -5,11 +5,10 @@ import { deleteRow } from '../editing/queries.js';
 import { conflict, invalid, orNotFound } from '../http/errors.js';
 import { preparePictures } from '../pictures.js';
 import { notifyStaff } from '../push/personal.js';
-import { draftBody, findByDraft, lockOwnRow, submitOnce } from '../submissions.js';
+import { draftBody, findByDraft, findOwnRow, lockOwnRow, submitOnce } from '../submissions.js';
 import { presentReport } from './presentReports.js';
 import {
   deletePhotosExcept,
-  findOwnReport,
   insertPhotos,
   insertReport,
   listPhotos,
@@ -57,7 +56,7 @@ async function checkEdit(sql, report, { fields, files }) {
 }
 
 export async function editReport({ server: app, user, params }, form) {
-  await checkEdit(app.sql, orNotFound(await findOwnReport(app.sql, user, params.id)), form);
+  await checkEdit(app.sql, orNotFound(await findOwnRow(app.sql, 'reports', user, params.id)), form);
   const pictures = await preparePictures(form.files);
 
   // Staff may have taken the report up while its photos were prepared, so check again.

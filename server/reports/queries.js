@@ -3,11 +3,6 @@ import { newestFirst } from '../http/paging.js';
 export const pageOwnReports = (sql, user, cursor) =>
   newestFirst(sql, sql`select * from reports where user_id = ${user.id}`, 'createdAt', cursor);
 
-export async function findOwnReport(sql, user, id) {
-  const [report] = await sql`select * from reports where id = ${id} and user_id = ${user.id}`;
-  return report;
-}
-
 export async function insertReport(sql, values, now) {
   const [report] = await sql`
     insert into reports ${sql({ ...values, createdAt: now, updatedAt: now })} returning *`;

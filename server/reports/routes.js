@@ -3,13 +3,13 @@ import { z } from '../../rules/zod.js';
 import { orNotFound } from '../http/errors.js';
 import { requireUser } from '../http/guards.js';
 import { pageQuery } from '../http/paging.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
+import { findOwnRow } from '../submissions.js';
 import { deleteReport, editReport, submitReport, withdrawReport } from './authorActions.js';
 import { presentReport, presentReports } from './presentReports.js';
-import { findOwnReport, findPhotoBytes, pageOwnReports } from './queries.js';
+import { findPhotoBytes, pageOwnReports } from './queries.js';
 import { withReportForm } from './withReportForm.js';
 
-const byId = { schema: { params: idParams } };
 const byPhotoId = { schema: { params: idParams.extend({ photoId: id }) } };
 const withdrawal = z.object({ status: z.literal('withdrawn').optional() });
 
@@ -23,7 +23,7 @@ export async function reportRoutes(app) {
   });
 
   app.get('/reports/:id', byId, async ({ user, params }) =>
-    presentReport(sql, orNotFound(await findOwnReport(sql, user, params.id))),
+    presentReport(sql, orNotFound(await findOwnRow(sql, 'reports', user, params.id))),
   );
 
   app.post('/reports', async (request, reply) => {

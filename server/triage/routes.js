@@ -12,9 +12,10 @@ import { z } from '../../rules/zod.js';
 import { addEditingRoutes } from '../editing/routes.js';
 import { orNotFound } from '../http/errors.js';
 import { cursor } from '../http/paging.js';
-import { idParams } from '../http/params.js';
+import { byId, idParams } from '../http/params.js';
 import { toReportRow } from '../reports/toReportRow.js';
 import { draftBody } from '../submissions.js';
+import { LANGUAGES } from '../texts.js';
 import { presentDetail, presentInbox } from './presentToStaff.js';
 import {
   countReports,
@@ -35,7 +36,7 @@ const filters = z.object({
   number: optional(z.coerce.number().int()),
 });
 const inboxQuery = filters.extend({ cursor });
-const csvQuery = filters.extend({ language: optional(z.enum(['en', 'fr'])) });
+const csvQuery = filters.extend({ language: optional(z.enum(LANGUAGES)) });
 const noteParams = idParams.extend({ noteId: id });
 const addition = { schema: { params: idParams, body: z.looseObject({ draftId: optional(id) }) } };
 
@@ -61,7 +62,7 @@ export async function triageRoutes(app) {
     return Readable.from(reportsCsv(sql, query), { objectMode: false });
   });
 
-  app.get('/staff/reports/:id', { schema: { params: idParams } }, readDetail);
+  app.get('/staff/reports/:id', byId, readDetail);
 
   app.post('/staff/reports', { schema: { body: draftBody } }, async ({ body }, reply) => {
     const { draftId } = body;

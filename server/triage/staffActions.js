@@ -27,9 +27,7 @@ export function addUpdate(request, id, update) {
     const status = statusAfter(report, update);
     const values = { id, reportId: report.id, status, message: update.message, staffId: user.id };
     await recordUpdate(sql, values, app.now());
-    if (report.userId) {
-      await notifyAuthor(app, sql, { userId: report.userId, kind: 'report', id: report.id });
-    }
+    await notifyAuthor(app, sql, { userId: report.userId, kind: 'report', id: report.id });
     return { isNew: true };
   });
 }

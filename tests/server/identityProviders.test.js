@@ -103,7 +103,7 @@ describe('settings', () => {
   test('a key file that holds no key is named', async () => {
     const starting = startWith({ APPLE_SIGN_IN_KEY_FILE: import.meta.filename });
 
-    await assert.rejects(starting, /APPLE_SIGN_IN_KEY_FILE must be/);
+    await assert.rejects(starting, /APPLE_SIGN_IN_KEY_FILE must name/);
   });
 
   test('something other than a Google client ID is named', async () => {

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { batchesOf } from '../../batches.js';
 import { invalid } from '../../http/errors.js';
 import { onlyGiven } from '../findings.js';
 
@@ -6,8 +7,8 @@ const BATCH_SIZE = 500;
 
 /** Gives `items` a batch at a time, letting other requests through in between. */
 export async function* inBatches(items) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
+  for (const batch of batchesOf(items, BATCH_SIZE)) {
+    yield batch;
     await setImmediate();
   }
 }
