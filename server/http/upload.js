@@ -6,6 +6,8 @@ import { ApiError, invalid } from './errors.js';
 
 const FIELD_LIMITS = { fields: 20, fieldSize: 20_000 };
 
+const badUpload = () =>
+  new ApiError(400, 'bad_upload', 'Send a complete multipart/form-data body.');
 const tooLarge = (message) => new ApiError(413, 'too_large', message);
 const fileTooLarge = (maxBytes) => tooLarge(`A file may be at most ${maxBytes / 2 ** 20} MB.`);
 
@@ -15,7 +17,7 @@ function toRefusal(error, { maxFiles, maxBytes }) {
   if (error.code === 'FST_FILES_LIMIT') {
     return new ApiError(400, 'too_many_files', `Send at most ${maxFiles} files.`);
   }
-  return new ApiError(400, 'bad_upload', 'Send a complete multipart/form-data body.');
+  return badUpload();
 }
 
 function valueOf({ value, valueTruncated }) {
@@ -44,6 +46,8 @@ async function readParts(request, { maxFiles, maxBytes }, keepFile) {
     const isDiskFailure = Boolean(error.syscall);
     throw isDiskFailure ? error : toRefusal(error, { maxFiles, maxBytes });
   }
+  // The parser takes a body that was cut before its first byte for a whole, empty form.
+  if (files.length + Object.keys(fields).length === 0) throw badUpload();
   return { fields, files };
 }
 

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import wholeServerPlugin from 'fastify-plugin';
+import { ApiError } from '../http/errors.js';
 import { paceChanges } from './pace.js';
 import { broadcast, heartbeat, watchSocket } from './sockets.js';
 
@@ -22,7 +23,9 @@ export const liveRoutes = wholeServerPlugin(async (app) => {
   });
   const { clients } = app.websocketServer;
 
-  app.get('/live', { websocket: true }, watchSocket);
+  app.get('/live', { wsHandler: watchSocket }, async () => {
+    throw new ApiError(400, 'bad_request', 'Connect with a WebSocket.');
+  });
   app.changes.onChangeEverywhere(paceChanges((changed) => broadcast(clients, { changed })));
 
   const heartbeats = setInterval(heartbeat, HEARTBEAT_MS, clients).unref();

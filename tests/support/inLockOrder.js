@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { eventually } from './eventually.js';
 
-function untilWaiting(sql, count) {
-  return eventually(async () => {
-    const waiting = await sql`
-      select pid from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`;
-    assert.equal(waiting.length, count);
-  });
+/** How many connections to this database wait for a lock. */
+export async function countWaiting(sql) {
+  const [{ count }] = await sql`
+    select count(*) from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  return count;
 }
+
+export const untilWaiting = (sql, count) =>
+  eventually(async () => assert.equal(await countWaiting(sql), count));
 
 /**
  * Makes a race repeatable. Holds the rows of `table` until each of `requests` waits for them, in
