@@ -14,7 +14,8 @@ export function PushProvider({ children }) {
   const { push } = useServices();
   const { isOnline } = useConnection();
   const { user, setUser } = useSession();
-  const gateway = push.gateway(useApi());
+  const api = useApi();
+  const gateway = push.gateway(api);
   const [permission, setPermission] = useState(null);
   const topics = user?.alertTopics ?? GUEST_TOPICS;
 

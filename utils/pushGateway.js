@@ -1,21 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import i18next from 'i18next';
+
+// On disk, because turning notifications off in the phone's settings can kill the app.
+const REGISTERED_TOKEN = 'push.registeredToken';
 
 /** Tells the town hall's server which alerts this phone should be sent. */
 export function createPushGateway(api) {
-  let pushToken = null;
+  async function unregisterAnyBut(keptToken) {
+    const pushToken = await AsyncStorage.getItem(REGISTERED_TOKEN);
+    if (!pushToken || pushToken === keptToken) return;
+    await api.delete('/devices', { pushToken });
+    await AsyncStorage.removeItem(REGISTERED_TOKEN);
+  }
 
   return {
-    async register(token, platform, topics) {
+    async register(pushToken, platform, topics) {
+      await unregisterAnyBut(pushToken);
       // Kept before the answer comes: a call whose answer is lost may still have registered it.
-      pushToken = token;
+      await AsyncStorage.setItem(REGISTERED_TOKEN, pushToken);
       const language = i18next.resolvedLanguage;
       await api.put('/devices', { pushToken, platform, topics, language });
     },
 
     updateTopics: (topics) => api.put('/me/topics', { topics }),
 
-    async unregister() {
-      if (pushToken) await api.delete('/devices', { pushToken });
-    },
+    unregister: () => unregisterAnyBut(null),
   };
 }

@@ -1,9 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { init } from 'i18next';
 import { createPushGateway } from '../../utils/pushGateway';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 
 const api = { put: jest.fn(), delete: jest.fn() };
 
 beforeAll(() => init({ lng: 'fr', resources: { fr: { translation: { yes: 'oui' } } } }));
+beforeEach(() => AsyncStorage.clear());
 afterEach(jest.clearAllMocks);
 
 test('a phone registers with its topics and language', async () => {
