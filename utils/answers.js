@@ -1,4 +1,5 @@
 import { addDays, mondayOf } from '../rules/days';
+import { RequestError } from './api';
 import { dayOf } from './dates';
 import { menusPath } from './paths';
 import { openSavedContent } from './savedContent';
@@ -31,6 +32,7 @@ export async function openAnswers() {
   const { texts, disk } = await openSavedContent();
   const answers = new Map();
   const latestReads = new Map();
+  let readCount = 0;
 
   for (const [name, text] of texts) {
     const answer = parseSaved(text);
@@ -51,14 +53,20 @@ export async function openAnswers() {
     async read(api, key) {
       const name = nameOf(key);
       const known = answers.get(name);
+      const turn = ++readCount;
       const thisRead = api.request({ url: key.path, headers: { 'If-None-Match': known?.etag } });
       latestReads.set(name, thisRead);
 
       const { status, headers, data } = await thisRead;
       if (status === 304) return known.data;
-      if (latestReads.get(name) === thisRead) {
+      // A proxy's maintenance page, or an answer that was cut short.
+      if (typeof data !== 'object') throw new RequestError({ code: 'unreachable' });
+
+      const isForgotten = !latestReads.has(name);
+      const isOvertaken = answers.get(name)?.turn > turn;
+      if (!isForgotten && !isOvertaken) {
         const answer = { ...key, etag: headers.etag, data };
-        answers.set(name, answer);
+        answers.set(name, { ...answer, turn });
         if (savedShapeOf(key.path)) disk.save(name, JSON.stringify(answer));
       }
       return data;

@@ -21,16 +21,26 @@ async function readTexts() {
   return Object.entries(rowsByName).map(([name, rows]) => [name, rows.join('')]);
 }
 
-async function removeRows(name) {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(rowKey(name, ''))));
+function toRows(name, text) {
+  const rows = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + ROW_CHARACTERS;
+    // An emoji counts as two characters, and the disk garbles half of one.
+    if (text.codePointAt(end - 1) > 0xffff) end += 1;
+    rows.push([rowKey(name, rows.length), text.slice(start, end)]);
+    start = end;
+  }
+  return rows;
 }
 
-function toRows(name, text) {
-  return Array.from({ length: Math.ceil(text.length / ROW_CHARACTERS) }, (_, index) => [
-    rowKey(name, index),
-    text.slice(index * ROW_CHARACTERS, (index + 1) * ROW_CHARACTERS),
-  ]);
+/** Writes before it removes, so that a write that fails leaves the earlier text. */
+async function replaceRows(name, rows) {
+  const oldKeys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(rowKey(name, '')),
+  );
+  const newKeys = rows.map(([key]) => key);
+  if (rows.length > 0) await AsyncStorage.multiSet(rows);
+  await AsyncStorage.multiRemove(oldKeys.filter((key) => !newKeys.includes(key)));
 }
 
 /** Large texts on the phone's disk. All of them can be fetched again, so a failure loses nothing. */
@@ -38,6 +48,7 @@ export async function openSavedContent() {
   const texts = await readTexts().catch(() => []);
   const sizes = new Map(texts.map(([name, text]) => [name, mostBytesOf(text)]));
   const usedBytes = () => [...sizes.values()].reduce((total, size) => total + size, 0);
+  const largestName = () => [...sizes.keys()].sort((a, b) => sizes.get(b) - sizes.get(a))[0];
 
   let lastWrite = Promise.resolve();
   function inTurn(write) {
@@ -47,15 +58,14 @@ export async function openSavedContent() {
 
   async function remove(name) {
     sizes.delete(name);
-    await removeRows(name);
+    await replaceRows(name, []);
   }
 
+  // The largest text gives way, so that a huge directory cannot crowd out the emergency numbers.
   async function save(name, text) {
-    await remove(name);
-    const size = mostBytesOf(text);
-    if (usedBytes() + size > MAX_TOTAL_BYTES) return;
-    sizes.set(name, size);
-    await AsyncStorage.multiSet(toRows(name, text));
+    sizes.set(name, mostBytesOf(text));
+    while (usedBytes() > MAX_TOTAL_BYTES) await remove(largestName());
+    if (sizes.has(name)) await replaceRows(name, toRows(name, text));
   }
 
   const disk = {
