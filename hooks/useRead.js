@@ -19,6 +19,7 @@ export function useRead(path, { refreshInterval } = {}) {
   const { reader } = useContent();
   const { cache } = useSWRConfig();
   const key = path && { path, owner: isPersonal(path) ? reader : EVERYONE };
+  const cached = () => cache.get(serializeKey(key));
 
   async function withNextPage(list) {
     const nextPath = withQuery(path, { cursor: list.nextCursor });
@@ -27,7 +28,7 @@ export function useRead(path, { refreshInterval } = {}) {
   }
 
   async function readLoadedPages() {
-    const loadedCount = cache.get(serializeKey(key))?.data?.items?.length ?? 0;
+    const loadedCount = cached()?.data?.items?.length ?? 0;
     let answer = await answers.read(api, key);
     while (answer.nextCursor && answer.items.length < loadedCount)
       answer = await withNextPage(answer);
@@ -37,12 +38,19 @@ export function useRead(path, { refreshInterval } = {}) {
   const fallbackData = key ? answers.peek(key) : undefined;
   const { data, error, mutate } = useSWR(key, readLoadedPages, { fallbackData, refreshInterval });
 
+  /** Unlike a refresh in the background, this one fails aloud. */
+  async function reload() {
+    await mutate();
+    const failure = cached()?.error;
+    if (failure) throw failure;
+  }
+
   return {
     data: error?.status === 404 ? undefined : data,
     error,
-    /** Unlike a refresh in the background, this one fails aloud. */
-    reload: () => mutate(readLoadedPages(), { revalidate: false }),
-    loadMore: () => mutate(withNextPage(data), { revalidate: false }),
+    reload,
+    // SWR drops any refresh that ends while the page loads, and makes up for it with one after.
+    loadMore: () => mutate(withNextPage(data)),
   };
 }
 
