@@ -12,8 +12,11 @@ export function useMenuWeek(pathOf) {
   const monday = chosenMonday ?? schoolWeekOf(today);
   const read = useRead(pathOf(monday));
 
-  const schools = read.data?.schools ?? [];
-  const school = schools.includes(chosenSchool) ? chosenSchool : schools[0];
+  // The chosen school stays when it has no menus: another's allergens must not pass for its own.
+  const listed = read.data?.schools ?? [];
+  const schools =
+    !chosenSchool || listed.includes(chosenSchool) ? listed : [...listed, chosenSchool];
+  const school = chosenSchool ?? schools[0];
   const days = schoolDays(monday).map((day) => ({
     day,
     isToday: day === today,
