@@ -12,7 +12,7 @@ export function useCollectionReminders() {
   const { days, area, isReminded } = useCollections();
 
   useEffect(() => {
-    if (!days) return;
+    if (isReminded && !days) return;
     reminders
       .replaceAll(isReminded ? remindersFor(days, area, new Date()) : [], t('collections.title'))
       .catch(() => isReminded && showError(t('collections.remindersFailed')));
