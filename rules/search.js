@@ -18,6 +18,6 @@ export const isSearchable = (query) => query.trim().length >= MIN_QUERY_LENGTH;
 
 /** Gives a test of whether a `searchableText` holds every word of the query, in any order. */
 export function matcher(query) {
-  const words = fold(query).trim().split(/\s+/);
+  const words = fold(query).match(/[^\s-]+/g) ?? [query];
   return (text) => words.every((word) => text.includes(word));
 }

@@ -28,15 +28,23 @@ const itemsOf = (lists) =>
 export default function Search() {
   const { t } = useTranslation();
   const news = useRead('/news');
-  const { data: info } = useRead('/info');
-  const { data: events } = useRead('/events');
-  const { data: directory } = useRead('/directory');
-  const { results, box } = useSearch(itemsOf({ info, events, news: news.data, directory }), 'all');
+  const info = useRead('/info');
+  const events = useRead('/events');
+  const directory = useRead('/directory');
+  const items = itemsOf({
+    info: info.data,
+    events: events.data,
+    news: news.data,
+    directory: directory.data,
+  });
+  // While a list is missing, finding nothing proves nothing: it is neither said nor logged.
+  const missing = [news, info, events, directory].find((read) => !read.data);
+  const { results, box } = useSearch(items, missing ? null : 'all');
 
   return (
     <Screen eyebrow={village.name} title={t('search.title')}>
       <List
-        read={news}
+        read={missing ?? news}
         items={underHeadings(results ?? [], ({ group }) => t(`search.groups.${group}`))}
         renderItem={(item) => ROWS[item.group](item)}
         header={<SearchBox label={t('search.label')} autoFocus {...box} />}
