@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { dateAndTime, dayOf, dayRange, timeOf, weekdayAndDate } from './dates';
+import { dotted } from './lists';
 
 export const firstDayOf = (event) => (event.allDay ? event.firstDay : dayOf(event.startsAt));
 
@@ -14,8 +15,11 @@ function hoursOf({ allDay, startsAt, endsAt }) {
 }
 
 /** For a row whose badge already shows the first day. */
-export const shortWhen = (event) =>
-  lastsOneDay(event) ? hoursOf(event) : dayRange(firstDayOf(event), lastDayOf(event));
+export function shortWhen(event) {
+  if (lastsOneDay(event)) return hoursOf(event);
+  const days = dayRange(firstDayOf(event), lastDayOf(event));
+  return event.allDay ? days : dotted(timeOf(event.startsAt), days);
+}
 
 export function fullWhen(event) {
   if (lastsOneDay(event))

@@ -3,7 +3,12 @@ import { village } from '../rules/village';
 
 // An address ends before the punctuation of the sentence around it.
 const WEB_ADDRESS = /\b(?:https?:\/\/|www\.)[^\s<>«»"]*[^\s<>«»".,;:!?)\]]/gi;
-const EMAIL_ADDRESS = /\b[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
+// These two start a word, or "médiathèque.fr" would lead to "que.fr".
+const BARE_ADDRESS =
+  /(?<![^\s(«"])(?:[a-z\d-]+\.)+(?:fr|com|org|net|eu)(?![\wÀ-ÿ@-]|\.\w)(?:\/[^\s<>«»"]*[^\s<>«»".,;:!?)\]])?/gi;
+const EMAIL_ADDRESS = /(?<![\wÀ-ÿ.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
+
+const withScheme = (address) => (/^https?:/i.test(address) ? address : `https://${address}`);
 
 const matchesOf = (text, pattern, toUrl) =>
   [...text.matchAll(pattern)].map(({ 0: found, index }) => ({
@@ -15,7 +20,8 @@ const matchesOf = (text, pattern, toUrl) =>
 /** Cuts a text into parts: plain `{ text }`, `{ text, url }` and `{ text, phone }`. */
 export function linkify(text) {
   const links = [
-    ...matchesOf(text, WEB_ADDRESS, (found) => (/^www/i.test(found) ? `https://${found}` : found)),
+    ...matchesOf(text, WEB_ADDRESS, withScheme),
+    ...matchesOf(text, BARE_ADDRESS, withScheme),
     ...matchesOf(text, EMAIL_ADDRESS, (found) => `mailto:${found}`),
     ...findPhoneNumbersInText(text, village.country).map(({ startsAt, endsAt }) => ({
       start: startsAt,
