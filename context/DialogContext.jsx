@@ -1,4 +1,5 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 const QuestionContext = createContext(null);
 const ConfirmContext = createContext(null);
@@ -6,13 +7,17 @@ const ConfirmContext = createContext(null);
 export function DialogProvider({ children }) {
   const [question, setQuestion] = useState(null);
 
+  // A question that another has replaced counts as refused, or its asker would wait for ever.
+  useEffect(() => () => question?.resolve(false), [question]);
+
   const confirm = (wording) =>
     new Promise((resolve) => {
       function answer(isConfirmed) {
         setQuestion(null);
         resolve(isConfirmed);
       }
-      setQuestion({ ...wording, answer });
+      Keyboard.dismiss();
+      setQuestion({ ...wording, answer, resolve });
     });
 
   return (
