@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/DialogContext';
 import { isFinal, nextStatuses, reportUpdateSchema } from '../../rules/reports';
@@ -9,10 +10,24 @@ import { SavedReplyPicker } from './SavedReplyPicker';
 
 const BLANK = { status: null, message: '' };
 
+function NextStatusField({ report }) {
+  const { t } = useTranslation();
+  const chosen = useWatch({ name: 'status' });
+  // A status chosen just before the report became final must still be there to undo.
+  if (isFinal(report.status) && !chosen) return null;
+  const next = translatedOptions(nextStatuses(report.status), 'reports.statuses');
+  return (
+    <ChoiceField
+      name="status"
+      label={t('triage.newStatus')}
+      options={[{ value: null, label: t('triage.noChange') }, ...next]}
+    />
+  );
+}
+
 export function AnswerForm({ report }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const next = translatedOptions(nextStatuses(report.status), 'reports.statuses');
 
   function confirmIfFinal({ status }) {
     if (!status || !isFinal(status)) return true;
@@ -29,13 +44,7 @@ export function AnswerForm({ report }) {
       confirmFirst={confirmIfFinal}
       submitLabel={t('triage.answer')}
     >
-      {next.length > 0 && (
-        <ChoiceField
-          name="status"
-          label={t('triage.newStatus')}
-          options={[{ value: null, label: t('triage.noChange') }, ...next]}
-        />
-      )}
+      <NextStatusField report={report} />
       <TextField name="message" label={t('triage.reply')} hint={t('triage.replyHint')} multiline />
       <SavedReplyPicker name="message" />
     </AddForm>

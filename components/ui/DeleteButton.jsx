@@ -17,7 +17,7 @@ export function DeleteButton({ path, message, onDeleted }) {
       if (!isGoneAlready) throw error;
     });
     showSuccess(t('common.deleted'));
-    onDeleted();
+    onDeleted?.();
     refresh(subjectOf(path));
   }
 
