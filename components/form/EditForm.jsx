@@ -19,6 +19,7 @@ export function EditForm({
   values,
   save,
   submitLabel,
+  savedMessage,
   progress,
   renderActions,
   children,
@@ -32,7 +33,7 @@ export function EditForm({
   async function submit(checked) {
     const outcome = await (save ? save(checked, form) : api.patch(path, checked));
     if (outcome === false) return;
-    showSuccess(t('common.saved'));
+    showSuccess(savedMessage ?? t('common.saved'));
     close();
     refresh(subjectOf(path));
   }

@@ -30,6 +30,7 @@ export function Editor({
   toValues,
   confirmNew,
   createLabel,
+  createdMessage,
   renderActions,
   children,
 }) {
@@ -81,6 +82,7 @@ export function Editor({
             }
             save={isNew ? create : saveVersion}
             submitLabel={isNew ? createLabel : undefined}
+            savedMessage={isNew ? createdMessage : undefined}
             renderActions={isNew ? undefined : actions}
           >
             {children}

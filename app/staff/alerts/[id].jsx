@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Delivery } from '../../../components/alerts/Delivery';
+import { Delivery, useDeliveryRefresh } from '../../../components/alerts/Delivery';
 import { ExpiryField } from '../../../components/alerts/ExpiryField';
 import { Reach, useReachMessage } from '../../../components/alerts/Reach';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -23,7 +23,9 @@ export default function AlertComposer() {
   const confirm = useConfirm();
   const now = useNow();
   const reachMessage = useReachMessage();
-  const { data: sent } = useRead(id === 'new' ? null : `/staff/alerts/${id}`);
+  const path = `/staff/alerts/${id}`;
+  const { data: sent } = useRead(id === 'new' ? null : path);
+  useDeliveryRefresh(path, sent ? [sent] : []);
 
   const confirmSending = (alert) =>
     confirm({
@@ -40,9 +42,10 @@ export default function AlertComposer() {
       blank={BLANK}
       confirmNew={confirmSending}
       createLabel={t('alerts.send')}
+      createdMessage={t('alerts.sent')}
       renderActions={({ expiresAt }, close) =>
         expiresAt > now && (
-          <EndNowButton path={`/staff/alerts/${id}/end`} texts="alerts.endNow" onEnded={close} />
+          <EndNowButton path={`${path}/end`} texts="alerts.endNow" onEnded={close} />
         )
       }
     >
