@@ -25,6 +25,9 @@ const formSchema = z.preprocess(
   pollSchema,
 );
 
+// Whatever was typed in the ballot before the first vote came in is left out.
+const closingSchema = z.object({ closesAt: pollSchema.shape.closesAt });
+
 export default function PollEditor() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
@@ -32,6 +35,7 @@ export default function PollEditor() {
   const path = `/staff/polls/${id}`;
   const live = useRead(id === 'new' ? null : path);
   const poll = live.data;
+  const hasVotes = poll?.results.voteCount > 0;
 
   const totals = poll && (
     <>
@@ -60,7 +64,7 @@ export default function PollEditor() {
   return (
     <Editor
       kind="polls"
-      schema={formSchema}
+      schema={hasVotes ? closingSchema : formSchema}
       blank={BLANK}
       toValues={toValues}
       renderActions={({ state }, close) =>
@@ -69,7 +73,7 @@ export default function PollEditor() {
         )
       }
     >
-      {poll?.results.voteCount > 0 ? (
+      {hasVotes ? (
         <>
           {totals}
           <Notice icon="lock-closed-outline" message={t('errors.poll_has_votes')} />
