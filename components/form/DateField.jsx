@@ -2,14 +2,20 @@ import { useController } from 'react-hook-form';
 import { DateInput } from './DateInput';
 import { Field } from './Field';
 
-export function DateField({ name, label, isOptional, hint, withTime, suggestion }) {
+export function DateField({ name, label, isOptional, hint, withTime, suggestion, onChange }) {
   const { field, fieldState } = useController({ name });
+
+  function change(value) {
+    onChange?.(value);
+    field.onChange(value);
+  }
+
   return (
     <Field label={label} isOptional={isOptional} hint={hint} problem={fieldState.error?.message}>
       <DateInput
         label={label}
         value={field.value}
-        onChange={field.onChange}
+        onChange={change}
         withTime={withTime}
         suggestion={suggestion}
         canClear={isOptional}

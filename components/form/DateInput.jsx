@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Wrap } from '../ui/Wrap';
 
-const USUAL_TIME = '12:00';
+export const USUAL_TIME = '12:00';
 
 /**
  * Picks a plain day or, `withTime`, an instant, with the phone's own pickers.

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EventDatesFields } from '../../../components/events/EventDatesFields';
 import { PlaceField } from '../../../components/form/PlaceField';
@@ -37,7 +38,7 @@ export default function EventEditor() {
           variant="outline"
           icon="copy-outline"
           label={t('events.duplicate')}
-          href={`/staff/events/new?copy=${id}`}
+          onPress={() => router.replace(`/staff/events/new?copy=${id}`)}
         />
       )}
     >
