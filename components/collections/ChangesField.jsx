@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useNow';
-import { scheduledDays } from '../../rules/collections';
+import { actualDays, scheduledDays } from '../../rules/collections';
 import { addDays } from '../../rules/days';
 import { dateOf, weekdayAndDate } from '../../utils/dates';
 import { translatedOptions } from '../../utils/options';
@@ -13,6 +13,17 @@ import { Chips } from '../ui/Chips';
 import { Fold } from '../ui/Fold';
 
 const DAYS_AT_A_TIME = 6;
+
+/** The rule's days for a year, with any past one that was put off until a day still to come. */
+function changeableDays(collection, today) {
+  const hasRule = collection.repeat === 'listed' || collection.firstDay;
+  if (!hasRule) return [];
+  const inAYear = addDays(today, 366);
+  const putOff = actualDays(collection, today, inAYear)
+    .map(({ movedFrom }) => movedFrom)
+    .filter((date) => date && date < today);
+  return [...putOff.sort(), ...scheduledDays(collection, today, inAYear)];
+}
 
 function fateOf(change) {
   if (!change) return 'kept';
@@ -62,8 +73,7 @@ export function ChangesField() {
   const today = useToday();
   const [shownCount, setShownCount] = useState(DAYS_AT_A_TIME);
 
-  const hasRule = collection.repeat === 'listed' || collection.firstDay;
-  const days = hasRule ? scheduledDays(collection, today, addDays(today, 366)) : [];
+  const days = changeableDays(collection, today);
   if (days.length === 0) return null;
 
   const setChange = (date, change) =>
