@@ -32,12 +32,13 @@ export function AddButtons({ kind }) {
 }
 
 /** Staff's list of one `kind` of content. `renderItem(item, href)` gets the way to its editor. */
-export function ContentList({ kind, renderItem, header, ...list }) {
+export function ContentList({ kind, items, renderItem, header, empty }) {
   const { t } = useTranslation();
   return (
     <StaffScreen kind={kind}>
       <List
         read={useRead(`/staff/${kind}`)}
+        items={items}
         renderItem={(item) => renderItem(item, `/staff/${kind}/${item.id}`)}
         header={
           <>
@@ -46,13 +47,14 @@ export function ContentList({ kind, renderItem, header, ...list }) {
           </>
         }
         empty={
-          <EmptyState
-            icon={KIND_LOOKS[kind].icon}
-            title={t('staff.empty')}
-            hint={t('staff.emptyHint')}
-          />
+          empty ?? (
+            <EmptyState
+              icon={KIND_LOOKS[kind].icon}
+              title={t('staff.empty')}
+              hint={t('staff.emptyHint')}
+            />
+          )
         }
-        {...list}
       />
     </StaffScreen>
   );

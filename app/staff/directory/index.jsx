@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../../components/directory/EntryRow';
+import { NothingFound } from '../../../components/search/NothingFound';
 import { ContentList } from '../../../components/staff/ContentList';
 import { SearchBox } from '../../../components/ui/SearchBox';
 import { useRead } from '../../../hooks/useRead';
@@ -13,6 +14,7 @@ export default function StaffDirectory() {
       kind="directory"
       items={results}
       renderItem={(entry, href) => <EntryRow entry={entry} href={href} />}
+      empty={results && <NothingFound />}
       header={<SearchBox label={t('directory.search')} {...box} />}
     />
   );
