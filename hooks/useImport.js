@@ -12,7 +12,7 @@ import { useGoBack } from './useGoBack';
 import { useUpload } from './useUpload';
 
 /**
- * The steps of an import: pick a file, preview it, adjust the `choices` (school, type, columns…)
+ * The steps of an import: pick a file, preview it, adjust the choices (school, type, columns…)
  * and preview again, then confirm. Only the last step stores anything.
  */
 export function useImport(kind) {
@@ -22,24 +22,22 @@ export function useImport(kind) {
   const { refresh } = useContent();
   const { upload, progress } = useUpload();
   const goBack = useGoBack();
-  const [{ file, choices, preview, refusal }, setReading] = useState({});
+  const [{ file, preview, refusal }, setReading] = useState({});
   const path = `/staff/imports/${kind}`;
 
-  const [read] = useAction(async (picked, chosen) => {
-    const fields = { ...chosen, columns: JSON.stringify(chosen.columns), file: picked.part };
-    const outcome = await upload(path, fields).then(
+  const [read] = useAction(async (picked) => {
+    const outcome = await upload(path, { file: picked.part }).then(
       (answer) => ({ preview: answer }),
       (error) => {
         if (!isRefusal(error) || error.code === 'unauthorized') throw error;
         return { refusal: error };
       },
     );
-    setReading({ file: picked, choices: chosen, ...outcome });
+    setReading({ file: picked, ...outcome });
   });
 
   return {
     file,
-    choices,
     preview,
     refusal,
     progress,
@@ -48,9 +46,15 @@ export function useImport(kind) {
       if (!picked) return;
       const isTooLarge = picked.size > MAX_IMPORT_BYTES;
       setReading({ file: picked, refusal: isTooLarge ? { code: 'too_large' } : undefined });
-      if (!isTooLarge) await read(picked, {});
+      if (!isTooLarge) await read(picked);
     },
-    readAgain: (chosen) => read(file, chosen),
+    async readAgain(choices) {
+      const columns = JSON.stringify(choices.columns);
+      const answer = await upload(path, { ...choices, columns, file: file.part });
+      // Another file may have been picked in the meantime.
+      setReading((latest) => (latest.file === file ? { file, preview: answer } : latest));
+      return answer;
+    },
     async confirm() {
       const { data } = await api.upload('post', `${path}/confirm`, { items: preview.items });
       showSuccess(t('imports.done', data));

@@ -1,11 +1,13 @@
-import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../ui/Button';
+import { Form } from '../form/Form';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { ImportChoices } from './ImportChoices';
 import { useProblemMessage } from './ImportRows';
+
+const NO_CHOICES = { school: '', type: null, category: '', area: '' };
 
 function Summary({ preview: { items, problems, skipped } }) {
   const { t } = useTranslation();
@@ -33,40 +35,31 @@ function Summary({ preview: { items, problems, skipped } }) {
 }
 
 /** A changed choice must be previewed before it can be published, so what is seen is what is stored. */
-export function ImportReview({ kind, preview, choices, onReadAgain, onConfirm }) {
+export function ImportReview({ kind, preview, onReadAgain, onConfirm }) {
   const { t } = useTranslation();
   const problemMessage = useProblemMessage();
-  const form = useForm({
-    values: {
-      school: '',
-      type: null,
-      category: '',
-      area: '',
-      ...choices,
-      columns: preview.columns,
-    },
-  });
+  const form = useForm({ defaultValues: { ...NO_CHOICES, columns: preview.columns } });
   const { isDirty } = useFormState({ control: form.control });
-  const blocking =
-    preview.items.length === 0 ? preview.problems.filter(({ row }) => row === null) : [];
+  const hasItems = preview.items.length > 0;
+  const blocking = hasItems ? [] : preview.problems.filter(({ row }) => row === null);
+
+  async function readAgain(choices) {
+    const { columns } = await onReadAgain(choices);
+    form.reset({ ...choices, columns });
+  }
+
+  const nextStep =
+    hasItems && !isDirty
+      ? { onSubmit: onConfirm, submitIcon: 'checkmark', submitLabel: t('imports.publish') }
+      : { onSubmit: readAgain, submitIcon: 'refresh', submitLabel: t('imports.readAgain') };
 
   return (
-    <FormProvider {...form}>
+    <Form form={form} {...nextStep}>
       {blocking.map((problem, index) => (
         <Notice key={index} kind="warning" message={problemMessage(problem)} />
       ))}
       <ImportChoices kind={kind} preview={preview} />
-      {isDirty && (
-        <ActionButton
-          icon="refresh"
-          label={t('imports.readAgain')}
-          action={() => onReadAgain(form.getValues())}
-        />
-      )}
       {!isDirty && <Summary preview={preview} />}
-      {!isDirty && preview.items.length > 0 && (
-        <ActionButton icon="checkmark" label={t('imports.publish')} action={onConfirm} />
-      )}
-    </FormProvider>
+    </Form>
   );
 }

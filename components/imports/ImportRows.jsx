@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { weekdayAndDate } from '../../utils/dates';
+import { dateOf, weekdayAndDate } from '../../utils/dates';
 import { fullWhen } from '../../utils/eventDates';
 import { dotted } from '../../utils/lists';
 import { Row } from '../ui/Row';
@@ -45,12 +45,22 @@ export function PreviewRow({ kind, item }) {
     }),
     directory: () => ({
       title: item.name,
-      detail: dotted(item.category, item.address, item.phone, item.website),
+      detail: dotted(
+        t(`directory.types.${item.type}`),
+        item.category,
+        item.address,
+        item.phone,
+        item.website,
+      ),
     }),
     events: () => ({ title: item.title, detail: dotted(fullWhen(item), item.placeName) }),
     collections: () => ({
       title: weekdayAndDate(item.date),
-      detail: dotted(item.label, item.area),
+      detail: dotted(
+        item.label,
+        item.area,
+        item.movedFrom && t('collections.movedFrom', { date: dateOf(item.movedFrom) }),
+      ),
     }),
   };
   return (

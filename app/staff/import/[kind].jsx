@@ -25,7 +25,7 @@ function rowsOf({ problems, items }) {
 export default function Import() {
   const { t } = useTranslation();
   const { kind } = useLocalSearchParams();
-  const { file, choices, preview, refusal, progress, ...steps } = useImport(kind);
+  const { file, preview, refusal, progress, ...steps } = useImport(kind);
   if (!IMPORT_KINDS.includes(kind)) return <Redirect href="/staff" />;
 
   const header = (
@@ -62,7 +62,6 @@ export default function Import() {
         <ImportReview
           kind={kind}
           preview={preview}
-          choices={choices}
           onReadAgain={steps.readAgain}
           onConfirm={steps.confirm}
         />
