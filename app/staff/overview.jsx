@@ -1,35 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { TOPIC_ICONS } from '../../components/alerts/topicIcons';
+import { ExportButton } from '../../components/overview/ExportButton';
 import { Figure } from '../../components/overview/Figure';
 import { ReportsChart } from '../../components/overview/ReportsChart';
 import { KIND_LOOKS } from '../../components/staff/kinds';
-import { ActionButton } from '../../components/ui/Button';
 import { DetailScreen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { useServices } from '../../context/ServicesContext';
-import { useApi } from '../../context/SessionContext';
 import { useRead } from '../../hooks/useRead';
 import { TOPICS } from '../../rules/alerts';
-import { withQuery } from '../../utils/paths';
 
 export default function Overview() {
-  const { t, i18n } = useTranslation();
-  const api = useApi();
-  const { sharing } = useServices();
+  const { t } = useTranslation();
 
   function duration(hours) {
     if (hours === null) return '–';
     return hours < 48
       ? t('overview.hours', { hours: Math.ceil(hours) })
       : t('overview.days', { days: Math.round(hours / 24) });
-  }
-
-  async function exportReports() {
-    const csv = await api.get(withQuery('/staff/reports.csv', { language: i18n.language }));
-    // Reading an answer as text drops its byte order mark, without which Excel garbles accents.
-    const text = csv.replace(/^\ufeff?/, '\ufeff');
-    await sharing.shareFile({ name: t('overview.exportFile'), mimeType: 'text/csv', text });
   }
 
   return (
@@ -42,7 +30,7 @@ export default function Overview() {
         <>
           <Section title={t('overview.waiting')}>
             <Figure
-              href="/staff/reports"
+              href="/staff/reports?status=new"
               {...KIND_LOOKS.reports}
               title={t('overview.newReports')}
               value={waiting.newReports}
@@ -68,12 +56,7 @@ export default function Overview() {
               title={t('overview.median')}
               value={duration(medianHoursToResolve)}
             />
-            <ActionButton
-              variant="outline"
-              icon="download-outline"
-              label={t('overview.export')}
-              action={exportReports}
-            />
+            <ExportButton />
           </Section>
           <Section title={t('overview.reach')}>
             {TOPICS.map((topic) => (

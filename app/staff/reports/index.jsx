@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportRow } from '../../../components/reports/ReportRow';
@@ -13,7 +14,8 @@ import { withQuery } from '../../../utils/paths';
 
 export default function ReportInbox() {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState({ status: 'open', category: null });
+  const { status = 'open' } = useLocalSearchParams();
+  const [filters, setFilters] = useState({ status, category: null });
   const [number, setNumber] = useState('');
 
   return (
@@ -50,11 +52,15 @@ export default function ReportInbox() {
           </>
         }
         empty={
-          <EmptyState
-            icon="checkmark-done-outline"
-            title={t('triage.empty')}
-            hint={t('triage.emptyHint')}
-          />
+          number ? (
+            <EmptyState icon="search-outline" title={t('triage.noSuchNumber')} />
+          ) : (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('triage.empty')}
+              hint={t('triage.emptyHint')}
+            />
+          )
         }
       />
     </StaffScreen>

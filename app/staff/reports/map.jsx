@@ -47,7 +47,10 @@ export default function ReportMap() {
                   onPinPress={(id) => router.navigate(`/staff/reports/${id}`)}
                 />
               </View>
-              <Text tone="muted">{t('triage.onTheMap', { part: items.length, total })}</Text>
+              {total === 0 && <Text tone="muted">{t('triage.empty')}</Text>}
+              {items.length < total && (
+                <Text tone="muted">{t('triage.onTheMap', { part: items.length, total })}</Text>
+              )}
             </>
           )}
         </Loaded>
