@@ -54,6 +54,16 @@ export async function openPhone(preview, api, { as, hasUnsent, width = 390, ...o
   return { page, errors };
 }
 
+/** Opens another screen without loading the app again. */
+export async function moveTo(page, href) {
+  await page.evaluate(async (url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, href);
+  await untilDrawn(page);
+}
+
 export async function untilDrawn(page) {
   await page.getByRole('heading').first().waitFor();
   await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
