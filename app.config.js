@@ -98,7 +98,7 @@ module.exports = ({ projectRoot }) => {
       ],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-apple-authentication',
       ...permissionPlugins,
       ['expo-localization', { supportedLocales: Object.keys(purposes) }],

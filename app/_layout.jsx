@@ -1,15 +1,17 @@
 import './globals.css';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Background } from '../components/shell/Background';
 import { Providers } from '../components/shell/Providers';
 import { Screens } from '../components/shell/Screens';
 import { Dialog } from '../components/ui/Dialog';
 import { Toasts } from '../components/ui/Toasts';
-import { speakPhonesLanguage } from '../utils/i18n';
+import { languageAmong, speakPhonesLanguage } from '../utils/i18n';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
@@ -26,6 +28,14 @@ preventAutoHideAsync();
 speakPhonesLanguage();
 
 function App() {
+  const { i18n } = useTranslation();
+  const language = languageAmong(useLocales());
+
+  // Android does not restart an app when its language changes.
+  useEffect(() => {
+    if (language !== i18n.language) i18n.changeLanguage(language);
+  }, [i18n, language]);
+
   useEffect(() => {
     hideAsync();
   }, []);
@@ -33,7 +43,7 @@ function App() {
   return (
     <>
       <StatusBar style="auto" />
-      <Screens />
+      <Screens key={i18n.language} />
       <Background />
       <Dialog />
       <Toasts />

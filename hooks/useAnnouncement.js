@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '../utils/announce';
 
 /** Has the screen reader say `message` when it appears or changes. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
 }

@@ -8,12 +8,14 @@ import { village } from '../rules/village';
 
 const resources = { en: { translation: en }, fr: { translation: fr } };
 
-/** Speaks the first of the phone's languages that the app knows, or else English. */
+/** The first of the phone's languages that the app knows, or else English. */
+export const languageAmong = (locales) =>
+  locales.find(({ languageCode }) => languageCode in resources)?.languageCode ?? 'en';
+
 export function speakPhonesLanguage() {
-  const known = getLocales().find(({ languageCode }) => languageCode in resources);
   return withPlugin(initReactI18next).init({
     resources,
-    lng: known?.languageCode ?? 'en',
+    lng: languageAmong(getLocales()),
     initAsync: false,
     interpolation: { escapeValue: false, defaultVariables: { village: village.name } },
   });

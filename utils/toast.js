@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { announce } from './announce';
 import { feel } from './haptics';
 
 // Long enough for a slow reader, and longer when there is a button to reach.
@@ -13,7 +13,7 @@ function show(type, message, onRetry) {
     props: { onRetry },
     visibilityTime: onRetry ? RETRY_MS : READING_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 export function showSuccess(message) {

@@ -10,7 +10,8 @@ export function Screens() {
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   return (
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
-      <Stack screenOptions={{ headerShown: false, animation }} />
+      {/* Only a swipe from the edge goes back: one from anywhere would compete with maps. */}
+      <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }} />
     </ThemeProvider>
   );
 }

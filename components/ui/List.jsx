@@ -6,9 +6,11 @@ import { useContentSpacing } from './contentSpacing';
 import { NotLoaded } from './Loaded';
 import { OfflineNotice } from './OfflineNotice';
 import { usePullToRefresh } from './pullToRefresh';
+import { KeyboardScroll } from './Scroll';
 import { SectionTitle } from './Section';
 
 const NO_ITEMS = [];
+const renderScroll = (props) => <KeyboardScroll {...props} />;
 const idOf = (item) => item.id;
 const typeOf = (item) => (item.heading ? 'heading' : 'item');
 
@@ -42,7 +44,7 @@ export function List({ read, items, renderItem, title, header, empty, footer, on
       getItemType={typeOf}
       estimatedItemSize={90}
       recycleItems
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScroll}
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       ListHeaderComponent={

@@ -15,7 +15,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
   const control = (
     <Switch
       accessible
-      aria-label={row.title}
+      // Unlike a View, a Switch ignores aria-label.
+      accessibilityLabel={row.title}
+      style={{ alignSelf: 'center' }}
       value={value}
       disabled={disabled}
       onValueChange={change}

@@ -1,9 +1,9 @@
 import { Text as NativeText } from 'react-native';
 
 const VARIANTS = {
-  display: 'font-heavy text-[32px] uppercase leading-[40px] tracking-[-1px]',
-  title: 'font-heavy text-[22px] uppercase leading-[28px] tracking-[-0.5px]',
-  headline: 'font-heavy text-2xl',
+  display: 'font-heavy text-[32px] uppercase tracking-[-1px]',
+  title: 'font-heavy text-[22px] uppercase tracking-[-0.5px]',
+  headline: 'font-heavy text-[24px]',
   heading: 'font-heavy text-xl',
   strong: 'font-heavy text-base',
   body: 'font-regular text-base',
@@ -25,6 +25,7 @@ const TONES = {
 };
 
 // Titles start large. At twice their size, one long word would be wider than the phone.
+// They set no line height, which Android would go on scaling past these limits.
 const LARGEST_SCALES = { display: 1.15, title: 1.3, headline: 1.5 };
 
 export function Text({ variant = 'body', tone = 'ink', className = '', ...props }) {

@@ -11,6 +11,9 @@ import { Text } from './Text';
 // Under the header, so that Back and SOS stay within reach.
 const HEADER_HEIGHT = 72;
 
+// The toast would take a tap that trembles by two points for a swipe.
+const KEEPS_TOUCH = { cancelable: false };
+
 const LOOKS = {
   success: { box: 'border-success', tone: 'success', icon: 'checkmark-circle' },
   info: { box: 'border-accent', tone: 'accent', icon: 'information-circle' },
@@ -33,9 +36,11 @@ function Message({ type, message, onRetry }) {
         <Text role="alert" variant="strong" className="flex-1">
           {message}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={hideToast} />
+        <IconButton icon="close" label={t('common.close')} onPress={hideToast} {...KEEPS_TOUCH} />
       </View>
-      {onRetry && <Button icon="refresh" label={t('common.retry')} onPress={retry} />}
+      {onRetry && (
+        <Button icon="refresh" label={t('common.retry')} onPress={retry} {...KEEPS_TOUCH} />
+      )}
     </View>
   );
 }
