@@ -1,9 +1,13 @@
-/** `path` with a query string, leaving out what is blank. */
+/** `path` with a query string, leaving out what is blank and replacing what it already had. */
 export function withQuery(path, parameters) {
-  const query = Object.entries(parameters)
+  const [base, earlier] = path.split('?');
+  const query = Object.entries({
+    ...Object.fromEntries(new URLSearchParams(earlier)),
+    ...parameters,
+  })
     .filter(([, value]) => value)
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-  return query.length === 0 ? path : path + (path.includes('?') ? '&' : '?') + query.join('&');
+  return query.length === 0 ? base : `${base}?${query.join('&')}`;
 }
 
 /** What a path is about: `/reports/ID`, `/me/reports` and `/staff/reports` are all `reports`. */
