@@ -8,6 +8,7 @@ const BARE_ADDRESS =
   /(?<![^\s(«"])(?:[a-z\d-]+\.)+(?:fr|com|org|net|eu)(?![\wÀ-ÿ@-]|\.\w)(?:\/[^\s<>«»"]*[^\s<>«»".,;:!?)\]])?/gi;
 const EMAIL_ADDRESS = /(?<![\wÀ-ÿ.+-])[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
 
+const digitCount = (text) => text.replace(/\D/g, '').length;
 const withScheme = (address) => (/^https?:/i.test(address) ? address : `https://${address}`);
 
 const matchesOf = (text, pattern, toUrl) =>
@@ -17,17 +18,21 @@ const matchesOf = (text, pattern, toUrl) =>
     url: toUrl(found),
   }));
 
+const phonesIn = (text) =>
+  findPhoneNumbersInText(text, village.country).flatMap(({ startsAt, endsAt, number }) => {
+    const phone = text.slice(startsAt, endsAt);
+    // The library supplies a missing leading zero, which would make "125 000 000 €" a number.
+    const isWhole = digitCount(phone) >= digitCount(number.formatNational());
+    return isWhole ? { start: startsAt, end: endsAt, phone } : [];
+  });
+
 /** Cuts a text into parts: plain `{ text }`, `{ text, url }` and `{ text, phone }`. */
 export function linkify(text) {
   const links = [
     ...matchesOf(text, WEB_ADDRESS, withScheme),
     ...matchesOf(text, BARE_ADDRESS, withScheme),
     ...matchesOf(text, EMAIL_ADDRESS, (found) => `mailto:${found}`),
-    ...findPhoneNumbersInText(text, village.country).map(({ startsAt, endsAt }) => ({
-      start: startsAt,
-      end: endsAt,
-      phone: text.slice(startsAt, endsAt),
-    })),
+    ...phonesIn(text),
   ].sort((a, b) => a.start - b.start);
 
   const parts = [];
