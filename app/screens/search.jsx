@@ -40,12 +40,13 @@ export default function Search() {
   // While a list is missing, finding nothing proves nothing: it is neither said nor logged.
   const missing = [news, info, events, directory].find((read) => !read.data);
   const { results, box } = useSearch(items, missing ? null : 'all');
+  const groupNames = t('search.groups', { returnObjects: true });
 
   return (
     <Screen eyebrow={village.name} title={t('search.title')}>
       <List
         read={missing ?? news}
-        items={underHeadings(results ?? [], ({ group }) => t(`search.groups.${group}`))}
+        items={underHeadings(results ?? [], ({ group }) => groupNames[group])}
         renderItem={(item) => ROWS[item.group](item)}
         header={<SearchBox label={t('search.label')} autoFocus {...box} />}
         empty={
