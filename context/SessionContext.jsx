@@ -12,7 +12,8 @@ const ApiContext = createContext(null);
 export function SessionProvider({ children }) {
   const { http, sessionStore } = useServices();
   const { isOnline, setOnline } = useConnection();
-  const [sessions, dispatch] = useReducer(sessionsReducer, useStorage().sessions ?? NO_SESSIONS);
+  const atStartUp = useStorage().sessions ?? NO_SESSIONS;
+  const [sessions, dispatch] = useReducer(sessionsReducer, atStartUp);
   const [signOutCount, setSignOutCount] = useState(0);
   const token = sessions.current?.token;
   const user = sessions.current?.user ?? null;
@@ -24,9 +25,10 @@ export function SessionProvider({ children }) {
     onSessionEnded: () => dispatch({ type: 'expired', token }),
   });
 
+  // Only changes are written, so a keystore that could not be read this time keeps its session.
   useEffect(() => {
-    sessionStore.write(sessions);
-  }, [sessionStore, sessions]);
+    if (sessions !== atStartUp) sessionStore.write(sessions);
+  }, [sessionStore, sessions, atStartUp]);
 
   // The role and the topics can be changed from another phone. Offline, the last known ones stand.
   useEffect(() => {

@@ -2,37 +2,40 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStorage } from '../context/StorageContext';
+import { openDraft } from '../utils/draft';
 
 /**
  * A form whose input is kept on the phone under `name` as it is typed, so that it outlives a
- * sign-in or the app being killed.
+ * sign-in or the app being killed. So does `draft.id`, which makes sending it safe to repeat.
  */
 export function useDraftForm({ name, schema, defaultValues }) {
   const { drafts } = useStorage();
-  const [restored, setRestored] = useState(() => drafts.get(name));
+  const [kept, setKept] = useState(() => openDraft(drafts, name));
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   useLayoutEffect(() => {
-    if (restored) form.reset({ ...form.getValues(), ...restored }, { keepDefaultValues: true });
-  }, [form, restored]);
+    if (!kept.restoredValues) return;
+    form.reset({ ...form.getValues(), ...kept.restoredValues }, { keepDefaultValues: true });
+  }, [form, kept]);
 
   useEffect(() => {
     function keep({ values }) {
       const isUntouched = JSON.stringify(values) === JSON.stringify(form.formState.defaultValues);
-      if (isUntouched) drafts.remove(name);
-      else drafts.set(name, values);
+      if (isUntouched) kept.forget();
+      else kept.keep(values);
     }
     return form.subscribe({ formState: { values: true }, callback: keep });
-  }, [form, drafts, name]);
+  }, [form, kept]);
 
   const draft = {
-    wasRestored: restored !== undefined,
-    keep: () => drafts.set(name, form.getValues()),
-    forget: () => drafts.remove(name),
+    ...kept,
+    wasRestored: kept.restoredValues !== undefined,
+    keep: () => kept.keep(form.getValues()),
     startAgain() {
-      setRestored(undefined);
       form.reset(defaultValues);
-      return drafts.remove(name);
+      const forgetting = kept.forget();
+      setKept(openDraft(drafts, name));
+      return forgetting;
     },
   };
   return { form, draft };

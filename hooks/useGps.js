@@ -8,14 +8,21 @@ export function useGps(onFound) {
   const [problem, setProblem] = useState(null);
   const isFixWanted = useRef(false);
 
+  // The permission dialog also ends with a return to the app, which must not hide another problem.
   useEffect(() => {
-    const check = () =>
-      location
-        .permission()
-        .then((permission) => setProblem(permission === 'denied' ? 'denied' : null));
+    async function check() {
+      if ((await location.permission()) === 'denied') setProblem('denied');
+      else setProblem((shown) => (shown === 'denied' ? null : shown));
+    }
     check();
     return onForeground(check);
   }, [location]);
+
+  // A fix that comes late must move neither a pin that was placed by hand nor the next form's.
+  function ignoreLateFix() {
+    isFixWanted.current = false;
+  }
+  useEffect(() => ignoreLateFix, []);
 
   return {
     problem,
@@ -26,9 +33,6 @@ export function useGps(onFound) {
       setProblem(status === 'found' ? null : status);
       if (status === 'found') onFound({ lat, lng });
     },
-    /** A fix that comes late must not move a pin that was placed by hand. */
-    ignoreLateFix() {
-      isFixWanted.current = false;
-    },
+    ignoreLateFix,
   };
 }

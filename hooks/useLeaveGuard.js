@@ -36,7 +36,7 @@ export function useLeaveGuard({ form, draft }) {
   return (href) => {
     isFinished.current = true;
     draft.forget();
-    if (href) router.dismissTo(href);
-    else goBack();
+    if (!href) goBack();
+    else if (navigation.isFocused()) router.dismissTo(href);
   };
 }

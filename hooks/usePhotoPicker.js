@@ -24,6 +24,7 @@ export function usePhotoPicker(onPicked) {
   const { preferences } = useStorage();
   const pathname = usePathname();
   const [denied, setDenied] = useState(null);
+  const [isPicking, setPicking] = useState(false);
 
   const onRecovered = useEffectEvent((names) => names.length > 0 && onPicked(names));
   useEffect(() => {
@@ -34,16 +35,19 @@ export function usePhotoPicker(onPicked) {
   }, [photos]);
 
   async function open(source, launch) {
+    setPicking(true);
     await preferences.set(SCREEN_BEHIND_CAMERA, pathname);
-    const { status, names } = await launch().finally(() =>
-      preferences.remove(SCREEN_BEHIND_CAMERA),
-    );
+    const { status, names } = await launch().finally(() => {
+      setPicking(false);
+      preferences.remove(SCREEN_BEHIND_CAMERA);
+    });
     setDenied(status === 'denied' ? source : null);
     if (status === 'picked') await onPicked(names);
   }
 
   return {
     denied,
+    isPicking,
     take: () => open('camera', photos.take),
     pick: (limit) => open('gallery', () => photos.pick(limit)),
   };

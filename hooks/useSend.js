@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../context/OutboxContext';
 import { useSession } from '../context/SessionContext';
+import { isRefusal } from '../utils/api';
+import { errorMessage } from '../utils/messages';
 import { showError, showInfo, showSuccess } from '../utils/toast';
 
 /**
@@ -12,23 +12,27 @@ import { showError, showInfo, showSuccess } from '../utils/toast';
  */
 export function useSend({ kind, draft, queuedId, onHandedOver }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user } = useSession();
   const outbox = useOutbox();
-  const [draftId, setDraftId] = useState(() => queuedId ?? randomUUID());
+  const draftId = queuedId ?? draft.id;
+
+  // The form shows a refusal, but its author may have gone elsewhere during a slow upload.
+  function tellIfAway(error) {
+    const isUnseen = isRefusal(error) && error.code !== 'unauthorized' && !navigation.isFocused();
+    if (isUnseen) showError(`${t('outbox.notSent')}. ${errorMessage(error.code)}`);
+    throw error;
+  }
 
   async function send(values) {
     if (!user) return router.navigate('/screens/sign-in');
 
-    // The outbox and the saved draft never both hold it, or a restart would offer to send it twice.
-    const outcome = await outbox.submit({ kind, draftId, values }, draft.forget).catch((error) => {
-      draft.keep();
-      throw error;
-    });
+    const outcome = await outbox.submit({ kind, draftId, values }, draft).catch(tellIfAway);
+    if (outcome === 'discarded') return;
 
     if (outcome === 'sent') showSuccess(t('outbox.sent'));
     else if (outcome === 'too_slow') showError(t('outbox.tooSlow'), outbox.sendNow);
     else showInfo(t('outbox.queued'));
-    setDraftId(randomUUID());
     await onHandedOver();
   }
 

@@ -12,6 +12,9 @@ export class RequestError extends Error {
 /** The API said no, and would say no again. Anything else is worth another try. */
 export const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
+// A maintenance page can come with a 200, and must not pass for a receipt.
+const isWebPage = ({ headers }) => headers?.['content-type']?.startsWith('text/html');
+
 function toRequestError({ response, code }) {
   if (response?.data?.error?.code) {
     const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
@@ -38,6 +41,7 @@ export function createApi(http, { token, onReach, onSessionEnded }) {
         validateStatus: (status) => status < 400,
         ...config,
       });
+      if (isWebPage(response)) throw new Error('A proxy answered in place of the API.');
       onReach?.(true);
       return response;
     } catch (cause) {

@@ -1,4 +1,6 @@
-import { afterFailure, isDue, newItem, outboxItemSchema, photoNamesIn } from './outboxItem';
+import { RequestError } from './api';
+import { photoNamesIn } from './draft';
+import { afterFailure, isDue, newItem, outboxItemSchema } from './outboxItem';
 import { openShelf } from './shelf';
 
 const NO_ANSWER = ['unreachable', 'too_slow'];
@@ -9,11 +11,10 @@ const NO_ANSWER = ['unreachable', 'too_slow'];
  *
  * A `sender` is one signed-in account: `{ ownerId, deliver(item, onProgress) }`.
  */
-export async function openOutbox({ photos, now = Date.now }) {
+export async function openOutbox({ photos }) {
   const shelf = await openShelf('outbox', (value) => outboxItemSchema.safeParse(value).success);
   const progressById = new Map();
   const idsBeingEdited = new Set();
-  const returnedToForm = new Map();
   const listeners = new Set();
   let items;
 
@@ -48,39 +49,46 @@ export async function openOutbox({ photos, now = Date.now }) {
     }
   }
 
-  /** Gives the error, or null once the server has the item. */
+  /** Gives `{ outcome }`, with the `error` when that is a failure's code. */
   async function tryOnce(sender, item, showProgress) {
     const error = await sender.deliver(item, showProgress).then(
       () => null,
       (failure) => failure,
     );
-    if (error) await shelf.set(item.draftId, afterFailure(item, error, now()));
+    // Its author signed out meanwhile, and nothing of theirs may come back to the phone.
+    if (!shelf.get(item.draftId)) return { outcome: 'discarded' };
+
+    if (error) await shelf.set(item.draftId, afterFailure(item, error, Date.now()));
     else await discard(item);
-    return error;
+    return { outcome: error ? error.code : 'sent', error };
   }
 
   /**
-   * Sends what a form holds. Gives `sent`, or why it waits: `unreachable` or `too_slow`.
-   * Any other failure is thrown, and a new item then goes back to its form.
+   * Takes a form's `content` over from its `draft` and sends it. Gives `sent`, `discarded`, or why
+   * it waits: `unreachable` or `too_slow`. Any other failure is thrown, and a new item then goes
+   * back to its draft. Each side lets go only once the other holds it, so a kill loses nothing.
    */
-  function submit(sender, draft, { isOnline, onStored }) {
-    const queued = shelf.get(draft.draftId);
-    const earlier = queued ?? returnedToForm.get(draft.draftId);
-    const item = newItem({ ...draft, ownerId: sender.ownerId }, earlier, now());
+  function submit(sender, content, { draft, isOnline }) {
+    draft.noteTry(content.values);
+    const queued = shelf.get(content.draftId);
+    const corrected = draft.changedBetweenTries();
+    const item = newItem({ ...content, corrected, ownerId: sender.ownerId }, queued, Date.now());
 
     return whileSending(item, async (showProgress) => {
-      try {
-        await shelf.set(item.draftId, item);
-        await onStored?.();
-        if (!isOnline) return 'unreachable';
-        const error = await tryOnce(sender, item, showProgress);
-        if (error && !NO_ANSWER.includes(error.code)) throw error;
-        return error?.code ?? 'sent';
-      } catch (error) {
-        returnedToForm.set(item.draftId, item);
-        if (!queued) await shelf.remove(item.draftId);
-        throw error;
+      if (!(await shelf.set(item.draftId, item))) {
+        await (queued ? shelf.set(item.draftId, queued) : shelf.remove(item.draftId));
+        throw new RequestError({ code: 'phone_full' });
       }
+      await draft.forget();
+      if (!isOnline) return 'unreachable';
+
+      const { outcome, error } = await tryOnce(sender, item, showProgress);
+      if (!error || NO_ANSWER.includes(outcome)) return outcome;
+      if (!queued) {
+        await draft.keep(content.values);
+        await shelf.remove(item.draftId);
+      }
+      throw error;
     });
   }
 
@@ -88,7 +96,7 @@ export async function openOutbox({ photos, now = Date.now }) {
     for (const { draftId } of items) {
       const item = shelf.get(draftId);
       const isFree = !progressById.has(draftId) && !idsBeingEdited.has(draftId);
-      if (item?.ownerId === sender.ownerId && isFree && isDue(item, now(), { eagerly })) {
+      if (item?.ownerId === sender.ownerId && isFree && isDue(item, Date.now(), { eagerly })) {
         await whileSending(item, (showProgress) => tryOnce(sender, item, showProgress));
       }
     }

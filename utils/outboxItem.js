@@ -1,16 +1,20 @@
 import { z } from '../rules/zod';
 import { isRefusal } from './api';
+import { formValuesSchema } from './draft';
 
 const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 10 * 60_000;
 const DAY_SECONDS = 24 * 60 * 60;
+
+// These say nothing against the item itself.
+const PASSING_REFUSALS = ['unauthorized', 'too_many_requests', 'bad_upload'];
 
 /** An item as it is stored on the phone. */
 export const outboxItemSchema = z.object({
   draftId: z.string(),
   ownerId: z.string(),
   kind: z.enum(['reports', 'ideas']),
-  values: z.looseObject({}),
+  values: formValuesSchema,
   /** Whether the server may already hold other values for this draft. */
   corrected: z.boolean(),
   createdAt: z.number(),
@@ -20,7 +24,7 @@ export const outboxItemSchema = z.object({
   notBefore: z.number(),
 });
 
-export function newItem({ draftId, ownerId, kind, values }, earlier, now) {
+export function newItem({ draftId, ownerId, kind, values, corrected }, earlier, now) {
   const differs =
     earlier !== undefined && JSON.stringify(earlier.values) !== JSON.stringify(values);
   return {
@@ -28,7 +32,7 @@ export function newItem({ draftId, ownerId, kind, values }, earlier, now) {
     ownerId,
     kind,
     values,
-    corrected: differs || Boolean(earlier?.corrected),
+    corrected: corrected || differs || Boolean(earlier?.corrected),
     createdAt: earlier?.createdAt ?? now,
     state: 'waiting',
     reason: null,
@@ -38,11 +42,12 @@ export function newItem({ draftId, ownerId, kind, values }, earlier, now) {
 }
 
 export function afterFailure(item, error, now) {
-  if (error.status === 429) {
+  if (error.code === 'quota_exceeded') {
     const notBefore = now + (error.retryAfterSeconds ?? DAY_SECONDS) * 1000;
     return { ...item, state: 'overQuota', notBefore };
   }
-  const isHopeless = (isRefusal(error) && error.status !== 401) || error.code === 'photo_missing';
+  const isHopeless =
+    (isRefusal(error) && !PASSING_REFUSALS.includes(error.code)) || error.code === 'photo_missing';
   if (isHopeless) return { ...item, state: 'refused', reason: error.code };
 
   const waitMs = Math.min(FIRST_WAIT_MS * 2 ** item.failures, LONGEST_WAIT_MS);
@@ -54,6 +59,3 @@ export function isDue(item, now, { eagerly }) {
   if (item.state === 'refused') return false;
   return item.notBefore <= now || (eagerly && item.state === 'waiting');
 }
-
-/** The photos on the phone that a form's values use. */
-export const photoNamesIn = (values) => (values.photos ?? []).flatMap((photo) => photo.name ?? []);

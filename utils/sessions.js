@@ -10,7 +10,10 @@ export function sessionsReducer(sessions, event) {
 
   switch (event.type) {
     case 'signedIn':
-      return { endedTokens, current: { token: event.token, user: event.user } };
+      return {
+        current: { token: event.token, user: event.user },
+        endedTokens: current ? [...endedTokens, current.token] : endedTokens,
+      };
     case 'userChanged':
       return isAboutCurrent ? { endedTokens, current: { ...current, user: event.user } } : sessions;
     case 'expired':

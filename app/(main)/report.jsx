@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyReportsRow } from '../../components/more/LiveRows';
@@ -11,6 +11,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 
 function NewReport() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user } = useSession();
   const { form, draft } = useDraftForm({
     name: 'report',
@@ -22,7 +23,8 @@ function NewReport() {
   async function showMyReports() {
     await draft.startAgain();
     scroll.current?.scrollTo({ y: 0, animated: false });
-    router.navigate('/screens/my-reports');
+    // After a slow upload its author may be elsewhere, even about to call for help.
+    if (navigation.isFocused()) router.navigate('/screens/my-reports');
   }
 
   return (

@@ -6,12 +6,14 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
+import { useOutbox } from '../../context/OutboxContext';
 import { useSession } from '../../context/SessionContext';
 import { useRead } from '../../hooks/useRead';
 
 export default function MyIdeas() {
   const { t } = useTranslation();
   const { user } = useSession();
+  const hasUnsent = useOutbox().items.some((item) => item.kind === 'ideas');
   const read = useRead(user && '/me/ideas');
   return (
     <Screen eyebrow={t('more.takePart')} title={t('ideas.mine')}>
@@ -25,7 +27,7 @@ export default function MyIdeas() {
               <UnsentItems kind="ideas" />
             </>
           }
-          empty={<EmptyState icon="bulb-outline" title={t('ideas.empty')} />}
+          empty={!hasUnsent && <EmptyState icon="bulb-outline" title={t('ideas.empty')} />}
         />
       </SignedIn>
     </Screen>

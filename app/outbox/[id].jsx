@@ -1,13 +1,14 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignedIn } from '../../components/account/SignedIn';
 import { Form } from '../../components/form/Form';
+import { RestoredNotice } from '../../components/form/RestoredNotice';
 import { IdeaFields } from '../../components/ideas/IdeaFields';
 import { ReportFields, reportFormSchema } from '../../components/reports/ReportFields';
 import { Screen } from '../../components/ui/Screen';
 import { Scroll } from '../../components/ui/Scroll';
 import { useOutbox } from '../../context/OutboxContext';
-import { useSession } from '../../context/SessionContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSend } from '../../hooks/useSend';
@@ -30,25 +31,34 @@ function CorrectionForm({ item: { kind, draftId, values } }) {
   const finish = useLeaveGuard({ form, draft });
   const { send, progress } = useSend({ kind, draft, queuedId: draftId, onHandedOver: finish });
 
-  useEffect(() => hold(draftId), [hold, draftId]);
+  useLayoutEffect(() => hold(draftId), [hold, draftId]);
 
   return (
-    <Screen eyebrow={t('outbox.notSent')} title={t('common.edit')}>
-      <Scroll>
-        <Form form={form} onSubmit={send} progress={progress} submitLabel={t('common.send')}>
-          <Fields />
-        </Form>
-      </Scroll>
-    </Screen>
+    <Scroll>
+      <RestoredNotice draft={draft} />
+      <Form form={form} onSubmit={send} progress={progress} submitLabel={t('common.send')}>
+        <Fields />
+      </Form>
+    </Scroll>
   );
 }
 
-export default function EditUnsent() {
+function Correction() {
   const { id } = useLocalSearchParams();
   const { items } = useOutbox();
-  const { user } = useSession();
   // Taken once: the item leaves the outbox when it is sent, a moment before this screen does.
   const [item] = useState(() => items.find(({ draftId }) => draftId === id));
-  const isMine = item && item.ownerId === user?.id;
-  return isMine ? <CorrectionForm item={item} /> : <Redirect href="/screens/my-reports" />;
+  const isResting = item?.progress === null;
+  return isResting ? <CorrectionForm item={item} /> : <Redirect href="/screens/my-reports" />;
+}
+
+export default function EditUnsent() {
+  const { t } = useTranslation();
+  return (
+    <Screen eyebrow={t('outbox.notSent')} title={t('common.edit')}>
+      <SignedIn reason={t('reports.signInReason')}>
+        <Correction />
+      </SignedIn>
+    </Screen>
+  );
 }

@@ -5,6 +5,7 @@ import { ReportRow } from '../../components/reports/ReportRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
+import { useOutbox } from '../../context/OutboxContext';
 import { useSession } from '../../context/SessionContext';
 import { useNewReplies } from '../../hooks/useNewReplies';
 import { useRead } from '../../hooks/useRead';
@@ -13,6 +14,7 @@ export default function MyReports() {
   const { t } = useTranslation();
   const { user } = useSession();
   const { hasNewReply } = useNewReplies();
+  const hasUnsent = useOutbox().items.length > 0;
   const read = useRead(user && '/me/reports');
   return (
     <Screen eyebrow={t('more.takePart')} title={t('reports.mine')}>
@@ -28,11 +30,13 @@ export default function MyReports() {
           )}
           header={<UnsentItems />}
           empty={
-            <EmptyState
-              icon="megaphone-outline"
-              title={t('reports.empty')}
-              hint={t('reports.emptyHint')}
-            />
+            !hasUnsent && (
+              <EmptyState
+                icon="megaphone-outline"
+                title={t('reports.empty')}
+                hint={t('reports.emptyHint')}
+              />
+            )
           }
         />
       </SignedIn>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -19,6 +19,7 @@ export default function SignIn() {
   const { providers } = useServices().signIn;
   const { signIn } = useSession();
   const { isOnline } = useConnection();
+  const navigation = useNavigation();
   const goBack = useGoBack();
 
   const [signInWith, isBusy] = useAction(async ({ authenticate }) => {
@@ -26,7 +27,10 @@ export default function SignIn() {
     if (!identity) return;
     const { needsProfile } = await signIn(identity.provider, identity.credentials);
     if (needsProfile) {
-      router.replace(withQuery('/screens/profile', { suggestedName: identity.suggestedName }));
+      const profile = withQuery('/screens/profile', { suggestedName: identity.suggestedName });
+      // Someone who tired of waiting is back on their form, which must not be replaced.
+      if (navigation.isFocused()) router.replace(profile);
+      else router.navigate(profile);
     } else {
       showSuccess(t('account.signedIn'));
       goBack();

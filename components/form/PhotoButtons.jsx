@@ -3,10 +3,13 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { ActionButton } from '../ui/Button';
 import { PermissionNotice } from '../ui/PermissionNotice';
 import { Wrap } from '../ui/Wrap';
+import { useHoldSubmit } from './Form';
 
 export function PhotoButtons({ limit, onPicked }) {
   const { t } = useTranslation();
-  const { take, pick, denied } = usePhotoPicker(onPicked);
+  const { take, pick, denied, isPicking } = usePhotoPicker(onPicked);
+  // An old phone is still shrinking the photos for seconds after the form is back on screen.
+  useHoldSubmit(isPicking);
   return (
     <>
       <Wrap>

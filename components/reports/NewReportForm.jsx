@@ -20,7 +20,7 @@ export function NewReportForm({ form, draft, onHandedOver }) {
         submitLabel={t('common.send')}
         submitIcon="paper-plane-outline"
       >
-        <ReportFields />
+        <ReportFields key={draft.id} />
         <Notice icon="moon-outline" message={t('reports.notWatchedAtNight')}>
           <Button
             variant="danger"

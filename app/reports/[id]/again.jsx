@@ -8,7 +8,9 @@ import { useMine } from '../../../hooks/useMine';
 
 function FilledInForm({ report }) {
   const { t } = useTranslation();
-  const description = `${t('reports.stillBrokenSince', { number: report.number })}\n${report.description}`;
+  const withNumber = `${t('reports.stillBrokenSince', { number: report.number })}\n${report.description}`;
+  const fits = reportFormSchema.shape.description.safeParse(withNumber).success;
+  const description = fits ? withNumber : report.description;
   const { form, draft } = useDraftForm({
     name: `reports/${report.id}/again`,
     schema: reportFormSchema,

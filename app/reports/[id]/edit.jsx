@@ -11,6 +11,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useApi } from '../../../context/SessionContext';
 import { useMine } from '../../../hooks/useMine';
 import { editReport } from '../../../utils/deliver';
+import { photoNamesIn } from '../../../utils/draft';
 
 export default function EditReport() {
   const { t } = useTranslation();
@@ -18,10 +19,12 @@ export default function EditReport() {
   const { photos } = useServices();
   const [progress, setProgress] = useState(null);
 
-  const save = (id, values) =>
-    editReport({ api, photos, onProgress: setProgress }, id, values).finally(() =>
+  async function save(id, values) {
+    await editReport({ api, photos, onProgress: setProgress }, id, values).finally(() =>
       setProgress(null),
     );
+    await photos.remove(photoNamesIn(values));
+  }
 
   return (
     <ReportScreen read={useMine('reports')} title={t('common.edit')}>
