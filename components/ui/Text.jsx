@@ -22,6 +22,7 @@ const TONES = {
   success: 'text-success',
   violet: 'text-violet',
   white: 'text-white',
+  background: 'text-background',
 };
 
 // Titles start large. At twice their size, one long word would be wider than the phone.

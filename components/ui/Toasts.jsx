@@ -15,9 +15,9 @@ const HEADER_HEIGHT = 72;
 const KEEPS_TOUCH = { cancelable: false };
 
 const LOOKS = {
-  success: { box: 'border-success', tone: 'success', icon: 'checkmark-circle' },
-  info: { box: 'border-accent', tone: 'accent', icon: 'information-circle' },
-  error: { box: 'border-danger', tone: 'danger', icon: 'alert-circle' },
+  success: { box: 'bg-ink', tone: 'background', icon: 'checkmark-circle' },
+  info: { box: 'bg-ink', tone: 'background', icon: 'information-circle' },
+  error: { box: 'bg-alert', tone: 'white', icon: 'alert-circle' },
 };
 
 function Message({ type, message, onRetry }) {
@@ -30,7 +30,7 @@ function Message({ type, message, onRetry }) {
   }
 
   return (
-    <View className={`w-11/12 gap-2 rounded-2xl border-2 bg-background p-2 ${box}`}>
+    <View className={`w-11/12 gap-2 rounded-2xl p-2 ${box}`}>
       <View className="flex-row items-center gap-3 pl-2">
         <Icon name={icon} tone={tone} size={26} />
         <Text role="alert" variant="strong" className="flex-1">
@@ -39,7 +39,13 @@ function Message({ type, message, onRetry }) {
         <IconButton icon="close" label={t('common.close')} onPress={hideToast} {...KEEPS_TOUCH} />
       </View>
       {onRetry && (
-        <Button icon="refresh" label={t('common.retry')} onPress={retry} {...KEEPS_TOUCH} />
+        <Button
+          variant="outline"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={retry}
+          {...KEEPS_TOUCH}
+        />
       )}
     </View>
   );
