@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCollections } from '../../hooks/useCollections';
 import { useEvents } from '../../hooks/useEvents';
@@ -10,32 +9,7 @@ import { translatedOptions } from '../../utils/options';
 import { menusPath } from '../../utils/paths';
 import { ChoiceField } from '../form/ChoiceField';
 import { TextField } from '../form/TextField';
-import { Fold } from '../ui/Fold';
-import { ColumnPicker } from './ColumnPicker';
-
-function ColumnsField({ fields, preview: { headers, problems } }) {
-  const { t } = useTranslation();
-  const { value: columns, onChange } = useController({ name: 'columns' }).field;
-  const found = fields.filter((field) => columns[field]).map((field) => t(`fields.${field}`));
-  return (
-    <Fold
-      icon="grid-outline"
-      title={t('imports.columns')}
-      detail={found.join(', ')}
-      startsOpen={problems.some(({ code }) => code === 'missing_column')}
-    >
-      {fields.map((field) => (
-        <ColumnPicker
-          key={field}
-          field={field}
-          headers={headers}
-          value={columns[field] ?? null}
-          onChange={(header) => onChange({ ...columns, [field]: header })}
-        />
-      ))}
-    </Fold>
-  );
-}
+import { ColumnsField } from './ColumnsField';
 
 /** What the clerk can tell the importer that the file does not. */
 export function ImportChoices({ kind, preview }) {
@@ -47,7 +21,13 @@ export function ImportChoices({ kind, preview }) {
   return (
     <>
       {kind === 'menus' && (
-        <TextField name="school" label={t('fields.school')} hint={hint} suggestions={schools} />
+        <TextField
+          name="school"
+          label={t('fields.school')}
+          hint={hint}
+          isOptional={Boolean(preview.columns.school)}
+          suggestions={schools}
+        />
       )}
       {kind === 'directory' && (
         <ChoiceField

@@ -13,6 +13,8 @@ function Summary({ preview: { items, problems, skipped } }) {
   const { t } = useTranslation();
   const added = items.filter(({ action }) => action === 'add').length;
   const problemCount = problems.filter(({ row }) => row !== null).length;
+  const leftOut = Object.entries(skipped).filter(([, total]) => total > 0);
+  if (items.length + problemCount + leftOut.length === 0) return null;
   return (
     <Card>
       <Text variant="heading">
@@ -23,13 +25,11 @@ function Summary({ preview: { items, problems, skipped } }) {
           {t('imports.problemCount', { count: problemCount })}
         </Text>
       )}
-      {Object.entries(skipped)
-        .filter(([, total]) => total > 0)
-        .map(([reason, total]) => (
-          <Text key={reason} tone="muted">
-            {t(`imports.skipped.${reason}`, { total })}
-          </Text>
-        ))}
+      {leftOut.map(([reason, total]) => (
+        <Text key={reason} tone="muted">
+          {t(`imports.skipped.${reason}`, { total })}
+        </Text>
+      ))}
     </Card>
   );
 }
