@@ -35,7 +35,8 @@ export function EventDatesFields() {
   function keepLength(newStart) {
     const endValue = getValues(end);
     const shift = isAllDay ? shiftDay : shiftInstant;
-    if (startValue && endValue >= startValue) setValue(end, shift(endValue, startValue, newStart));
+    const hasLength = startValue && endValue && endValue >= startValue;
+    if (newStart && hasLength) setValue(end, shift(endValue, startValue, newStart));
   }
 
   return (

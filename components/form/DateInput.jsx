@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
@@ -19,6 +19,7 @@ export function DateInput({ label, value, onChange, withTime, suggestion, canCle
   const { DatePicker } = useServices();
   const today = useToday();
   const [openMode, setOpenMode] = useState(null);
+  const isUnconfirmed = useRef(false);
 
   const start = value ?? suggestion;
   const day = start ? dayOf(start) : today;
@@ -29,12 +30,24 @@ export function DateInput({ label, value, onChange, withTime, suggestion, canCle
     Keyboard.dismiss();
     // A picker reports only changes, so the day that it opens on must already be the value.
     if (!value) change(day, time);
+    isUnconfirmed.current = !value;
     setOpenMode(openMode === mode ? null : mode);
   }
 
   function clear() {
     setOpenMode(null);
     onChange(null);
+  }
+
+  function pick(picked) {
+    isUnconfirmed.current = false;
+    if (openMode === 'date') change(dayOf(picked), time);
+    else change(day, timeOf(picked));
+  }
+
+  function closeDialog() {
+    if (isUnconfirmed.current) clear();
+    else setOpenMode(null);
   }
 
   const dayText = value ? weekdayAndDate(value) : t('forms.chooseDate');
@@ -70,10 +83,8 @@ export function DateInput({ label, value, onChange, withTime, suggestion, canCle
           mode={openMode}
           label={label}
           value={new Date(instantAt(day, time))}
-          onChange={(picked) =>
-            openMode === 'date' ? change(dayOf(picked), time) : change(day, timeOf(picked))
-          }
-          onClose={() => setOpenMode(null)}
+          onChange={pick}
+          onClose={closeDialog}
         />
       )}
     </View>
