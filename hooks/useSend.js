@@ -32,7 +32,8 @@ export function useSend({ kind, draft, queuedId, onHandedOver }) {
 
     if (outcome === 'sent') showSuccess(t('outbox.sent'));
     else if (outcome === 'too_slow') showError(t('outbox.tooSlow'), outbox.sendNow);
-    else showInfo(t('outbox.queued'));
+    else if (outcome === 'unreachable') showInfo(t('outbox.queued'));
+    else showError(t('outbox.notSent'));
     await onHandedOver();
   }
 

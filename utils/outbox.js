@@ -3,7 +3,8 @@ import { photoNamesIn } from './draft';
 import { afterFailure, isDue, newItem, outboxItemSchema } from './outboxItem';
 import { openShelf } from './shelf';
 
-const NO_ANSWER = ['unreachable', 'too_slow'];
+// Nothing typed in the form can mend these, so the item stays here and the form is free again.
+const REASONS_TO_STAY = ['unreachable', 'too_slow', 'correction_too_late'];
 
 /**
  * Reports and ideas on their way to the town hall. Each is on the phone's disk before its first
@@ -64,9 +65,9 @@ export async function openOutbox({ photos }) {
   }
 
   /**
-   * Takes a form's `content` over from its `draft` and sends it. Gives `sent`, `discarded`, or why
-   * it waits: `unreachable` or `too_slow`. Any other failure is thrown, and a new item then goes
-   * back to its draft. Each side lets go only once the other holds it, so a kill loses nothing.
+   * Takes a form's `content` over from its `draft` and sends it. Gives `sent`, `discarded`, or its
+   * reason to stay. Any other failure is thrown, and a new item then goes back to its draft.
+   * Each side lets go only once the other holds it, so a kill loses nothing.
    */
   function submit(sender, content, { draft, isOnline }) {
     draft.noteTry(content.values);
@@ -83,7 +84,7 @@ export async function openOutbox({ photos }) {
       if (!isOnline) return 'unreachable';
 
       const { outcome, error } = await tryOnce(sender, item, showProgress);
-      if (!error || NO_ANSWER.includes(outcome)) return outcome;
+      if (!error || REASONS_TO_STAY.includes(outcome)) return outcome;
       if (!queued) {
         await draft.keep(content.values);
         await shelf.remove(item.draftId);

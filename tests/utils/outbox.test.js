@@ -133,6 +133,16 @@ describe('a correction', () => {
     expect(received()).toEqual(['Two lamps']);
   });
 
+  test('that comes too late frees its form for another report', async () => {
+    const takenUp = jest.fn(refusal(409, 'not_editable')).mockImplementationOnce(FAULTS.none);
+    await phone.send('Lamp', FAULTS.errorAfterStoring).catch(ignore);
+    await phone.send('Two lamps', takenUp);
+
+    await phone.send('Pothole');
+
+    expect(received()).toEqual(['Lamp', 'Pothole']);
+  });
+
   test('is not made up for a report that is sent again unchanged', async () => {
     await phone.send('Lamp', FAULTS.errorAfterStoring).catch(ignore);
     const call = jest.fn(FAULTS.none);
