@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useSyncExternalStore } from 'react';
 import { deliver } from '../utils/deliver';
 import { onForeground } from '../utils/foreground';
 import { useConnection } from './ConnectionContext';
@@ -27,20 +27,15 @@ function useSender() {
 export function OutboxProvider({ children }) {
   const { outbox } = useStorage();
   const { isOnline } = useConnection();
-  const { network } = useServices();
-  const [hasSignal, setSignal] = useState(false);
   const sender = useSender();
   const everyItem = useSyncExternalStore(outbox.subscribe, outbox.items);
   const items = everyItem.filter((item) => item.ownerId === sender.ownerId);
 
-  useEffect(() => network.watch(setSignal), [network]);
-
-  // Not on `isOnline`: where reads work and uploads fail it flips at each try, with no pause.
   useEffect(() => {
     const sendNow = () => outbox.sendDue(sender, { eagerly: true });
-    if (hasSignal) sendNow();
+    if (isOnline) sendNow();
     return onForeground(sendNow);
-  }, [outbox, sender, hasSignal]);
+  }, [outbox, sender, isOnline]);
 
   useEffect(() => {
     const resting = items.filter((item) => item.state !== 'refused' && item.progress === null);

@@ -8,6 +8,7 @@ import { IdeaFields } from '../../components/ideas/IdeaFields';
 import { ReportFields, reportFormSchema } from '../../components/reports/ReportFields';
 import { Screen } from '../../components/ui/Screen';
 import { Scroll } from '../../components/ui/Scroll';
+import { UploadProgress } from '../../components/ui/UploadProgress';
 import { useOutbox } from '../../context/OutboxContext';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -45,11 +46,19 @@ function CorrectionForm({ item: { kind, draftId, values } }) {
 
 function Correction() {
   const { id } = useLocalSearchParams();
-  const { items } = useOutbox();
-  // Taken once: the item leaves the outbox when it is sent, a moment before this screen does.
-  const [item] = useState(() => items.find(({ draftId }) => draftId === id));
-  const isResting = item?.progress === null;
-  return isResting ? <CorrectionForm item={item} /> : <Redirect href="/screens/my-reports" />;
+  const current = useOutbox().items.find(({ draftId }) => draftId === id);
+  // Taken once, as soon as no try is under way: when it is sent, the item leaves the outbox a
+  // moment before this screen does.
+  const [item, setItem] = useState(null);
+  if (!item && current?.progress === null) setItem(current);
+
+  if (item) return <CorrectionForm item={item} />;
+  if (!current) return <Redirect href="/screens/my-reports" />;
+  return (
+    <Scroll>
+      <UploadProgress progress={current.progress} />
+    </Scroll>
+  );
 }
 
 export default function EditUnsent() {

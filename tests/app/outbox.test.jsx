@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { village } from '../../rules/village';
 import { placePin, pullToRefresh, tap, type, untilGone } from './support/gestures';
 import { addReport, fillInReport, LAMP, storedReports } from './support/scenes';
@@ -8,6 +8,7 @@ import {
   callsTo,
   endSessionsOf,
   fillInIdea,
+  late,
   moveReport,
   queueReport,
   signInAs,
@@ -116,7 +117,6 @@ describe('a report that the server stored, but whose answer was lost', () => {
       await tap('Edit');
       await type('Description', TWO_LAMPS);
       phone.network.mend();
-      await act(async () => phone.network.goOnline());
     });
 
     test('is edited on the server', async () => {
@@ -175,6 +175,19 @@ describe('a report queued offline', () => {
 
     await untilGone(WAITING);
     await waitFor(() => expect(phone.services.photos.files.size).toBe(0));
+  });
+
+  test('reopens with its correction after a kill behind the camera', async () => {
+    const { take } = phone.services.photos;
+    await tap('Edit');
+    await type('Description', TWO_LAMPS);
+    take.mockReturnValue(late().answer);
+    await tap('Camera');
+    await waitFor(() => expect(take).toHaveBeenCalledTimes(2));
+
+    await phone.open('/');
+
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue(TWO_LAMPS);
   });
 
   test('waits for tomorrow when the quota was spent meanwhile', async () => {
