@@ -4,7 +4,7 @@ import { voterHash } from './formerVoters.js';
 import { stateOf } from './presentPoll.js';
 import { findPoll, talliesOfPoll } from './queries.js';
 
-const TALLY_SHARDS = 32;
+export const TALLY_SHARDS = 32;
 
 /**
  * Checks, stores and counts a vote in one statement, and gives nothing if it is refused.
