@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -57,7 +56,6 @@ export async function buildServer({
   });
 
   await app.register(rateLimit, { global: false, timeWindow: '1 minute' });
-  await app.register(multipart);
   await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   for (const routes of ROUTES) await app.register(routes);

@@ -1,9 +1,9 @@
 import { addDownloadRoutes } from './downloadRoutes.js';
 import { schedulePurge } from './purge.js';
-import { addUploadRoutes } from './uploadRoutes.js';
+import { uploadRoutes } from './uploadRoutes.js';
 
 export async function fileRoutes(app) {
-  addUploadRoutes(app);
+  await app.register(uploadRoutes);
   addDownloadRoutes(app);
   await schedulePurge(app);
 }

@@ -2,7 +2,7 @@ import { optional } from '../../rules/fields.js';
 import { MAX_ATTACHMENT_BYTES } from '../../rules/publishing.js';
 import { z } from '../../rules/zod.js';
 import { ApiError } from '../http/errors.js';
-import { readUpload } from '../http/upload.js';
+import { acceptUploads, readUpload } from '../http/upload.js';
 import { MAX_PICTURE_UPLOAD_BYTES, preparePicture } from '../pictures.js';
 import { isPdf, pdfName } from './pdf.js';
 import { presentAttachment, presentPicture } from './present.js';
@@ -10,7 +10,8 @@ import { insertFile } from './queries.js';
 
 const attachmentFields = z.object({ name: optional(z.string()) });
 
-export function addUploadRoutes(app) {
+export async function uploadRoutes(app) {
+  await acceptUploads(app);
   const store = (file) => insertFile(app.sql, { ...file, lastUsedAt: app.now() });
 
   app.post('/staff/pictures', async (request, reply) => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import multipart from '@fastify/multipart';
 import { ApiError, invalid } from './errors.js';
 
 const FIELD_LIMITS = { fields: 20, fieldSize: 20_000 };
@@ -50,6 +51,9 @@ async function readParts(request, { maxFiles, maxBytes }, keepFile) {
   if (files.length + Object.keys(fields).length === 0) throw badUpload();
   return { fields, files };
 }
+
+/** For the plugins that take uploads. Its hooks would slow every other route. */
+export const acceptUploads = (app) => app.register(multipart);
 
 /** Reads a multipart body into memory: its text `fields` by name, and its one `file`. */
 export async function readUpload(request, maxBytes) {

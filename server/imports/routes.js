@@ -12,7 +12,7 @@ import { schoolName } from '../../rules/menus.js';
 import { village } from '../../rules/village.js';
 import { z } from '../../rules/zod.js';
 import { invalid } from '../http/errors.js';
-import { readUpload } from '../http/upload.js';
+import { acceptUploads, readUpload } from '../http/upload.js';
 import { villageDay } from '../villageTime.js';
 import { MAX_CONFIRM_BYTES } from './limits.js';
 import { openReader } from './openReader.js';
@@ -68,6 +68,7 @@ function addImportRoutes(app, kind, reader) {
 }
 
 export async function importRoutes(app) {
+  await acceptUploads(app);
   const reader = openReader();
   app.addHook('onClose', async () => reader.stop());
   for (const kind of IMPORT_KINDS) addImportRoutes(app, kind, reader);

@@ -4,6 +4,7 @@ import { orNotFound } from '../http/errors.js';
 import { requireUser } from '../http/guards.js';
 import { pageQuery } from '../http/paging.js';
 import { byId, idParams } from '../http/params.js';
+import { acceptUploads } from '../http/upload.js';
 import { findOwnRow } from '../submissions.js';
 import { deleteReport, editReport, submitReport, withdrawReport } from './authorActions.js';
 import { presentReport, presentReports } from './presentReports.js';
@@ -15,6 +16,7 @@ const withdrawal = z.object({ status: z.literal('withdrawn').optional() });
 
 export async function reportRoutes(app) {
   const { sql, changes } = app;
+  await acceptUploads(app);
   app.addHook('onRequest', requireUser);
 
   app.get('/me/reports', { schema: { querystring: pageQuery } }, async ({ user, query }) => {
