@@ -29,8 +29,8 @@ module.exports = {
     project('utils', 'ios', { testMatch: ['<rootDir>/tests/utils/*.test.js'] }),
     project('phone', 'ios', phone),
     project('phone', 'android', phone),
-    project('app', 'ios', screens('*')),
-    // The screens have no code of their own for either platform, so the acceptance checks suffice.
-    project('app', 'android', screens('acceptance*')),
+    project('app', 'android', screens('*')),
+    // Only a few primitives differ between the platforms, so the acceptance checks suffice here.
+    project('app', 'ios', screens('acceptance')),
   ],
 };

@@ -35,13 +35,13 @@ export function ConnectionProvider({ children }) {
     return () => clearInterval(timer);
   }, [http, state]);
 
-  function setOnline(wasAnswered) {
+  function noteReach(wasAnswered) {
     if (wasAnswered) setState('online');
     else setState((current) => (current === 'online' ? 'inDoubt' : current));
   }
 
   const isOnline = state !== 'offline';
-  return <ConnectionContext value={{ isOnline, setOnline }}>{children}</ConnectionContext>;
+  return <ConnectionContext value={{ isOnline, noteReach }}>{children}</ConnectionContext>;
 }
 
 export const useConnection = () => use(ConnectionContext);

@@ -11,7 +11,7 @@ const ApiContext = createContext(null);
 
 export function SessionProvider({ children }) {
   const { http, sessionStore } = useServices();
-  const { isOnline, setOnline } = useConnection();
+  const { isOnline, noteReach } = useConnection();
   const atStartUp = useStorage().sessions ?? NO_SESSIONS;
   const [sessions, dispatch] = useReducer(sessionsReducer, atStartUp);
   const [signOutCount, setSignOutCount] = useState(0);
@@ -21,8 +21,9 @@ export function SessionProvider({ children }) {
 
   const api = createApi(http, {
     token,
-    onReach: setOnline,
+    onReach: noteReach,
     onSessionEnded: () => dispatch({ type: 'expired', token }),
+    onRoleLost: () => dispatch({ type: 'userChanged', token, user: { role: 'resident' } }),
   });
 
   // Only changes are written, so a keystore that could not be read this time keeps its session.

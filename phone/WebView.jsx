@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
 import { isWebAddress } from './webAddress';
 
@@ -7,8 +7,10 @@ import { isWebAddress } from './webAddress';
 const EMPTY_PAGES = ['about:blank', 'about:srcdoc'];
 const mayLoad = ({ url }) => isWebAddress(url) || EMPTY_PAGES.includes(url);
 
-export function WebView({ url, label, onLoadEnd, onError }) {
+/** `onError` means that there is no page to show, `onStepError` that a later page did not load. */
+export function WebView({ url, label, onLoadEnd, onError, onStepError }) {
   const view = useRef(null);
+  const hasPage = useRef(false);
   const [canGoBack, setCanGoBack] = useState(false);
   // Android loads the first address without asking `onShouldStartLoadWithRequest`.
   const isRefused = !isWebAddress(url);
@@ -26,6 +28,13 @@ export function WebView({ url, label, onLoadEnd, onError }) {
     return () => subscription.remove();
   }, [canGoBack]);
 
+  // iOS still shows the page that was being filled in. Android has replaced it with its own error.
+  function handleError(event) {
+    if (!hasPage.current || Platform.OS !== 'ios') return onError();
+    event.preventDefault();
+    onStepError();
+  }
+
   if (isRefused) return null;
   return (
     <NativeWebView
@@ -38,7 +47,10 @@ export function WebView({ url, label, onLoadEnd, onError }) {
       allowsBackForwardNavigationGestures
       onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
       onLoadEnd={() => onLoadEnd()}
-      onError={() => onError()}
+      onLoad={() => {
+        hasPage.current = true;
+      }}
+      onError={handleError}
       onRenderProcessGone={() => onError()}
       onContentProcessDidTerminate={() => onError()}
     />

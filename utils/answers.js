@@ -59,7 +59,7 @@ export async function openAnswers() {
 
       const { status, headers, data } = await thisRead;
       if (status === 304) return known.data;
-      // A proxy's maintenance page, or an answer that was cut short.
+      // JSON that was cut short arrives as text.
       if (typeof data !== 'object') throw new RequestError({ code: 'unreachable' });
 
       const isForgotten = !latestReads.has(name);

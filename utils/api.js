@@ -15,22 +15,27 @@ export const isRefusal = (error) => error.status >= 400 && error.status < 500;
 // A maintenance page can come with a 200, and must not pass for a receipt.
 const isWebPage = ({ headers }) => headers?.['content-type']?.startsWith('text/html');
 
-function toRequestError({ response, code }) {
+// Android reports a time-out as a network error whose text is "timeout".
+const isTooSlow = ({ code, request }) =>
+  ['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'].includes(code) ||
+  request?.responseText === 'timeout';
+
+function toRequestError(cause) {
+  const { response } = cause;
   if (response?.data?.error?.code) {
     const retryAfterSeconds = Number(response.headers['retry-after']) || undefined;
     return new RequestError({ ...response.data.error, status: response.status, retryAfterSeconds });
   }
   // From here on, any answer came from a proxy in front of the API.
   if (response?.status === 413) return new RequestError({ code: 'too_large', status: 413 });
-  const isTooSlow = ['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'].includes(code);
-  return new RequestError({ code: isTooSlow ? 'too_slow' : 'unreachable' });
+  return new RequestError({ code: isTooSlow(cause) ? 'too_slow' : 'unreachable' });
 }
 
 /**
  * The one way to the API. A client belongs to one session for life, so nothing that was started
  * for one person can be sent as the next.
  */
-export function createApi(http, { token, onReach, onSessionEnded }) {
+export function createApi(http, { token, onReach, onSessionEnded, onRoleLost }) {
   const authorization = token ? { Authorization: `Bearer ${token}` } : {};
 
   async function request({ headers, ...config }) {
@@ -48,6 +53,7 @@ export function createApi(http, { token, onReach, onSessionEnded }) {
       const error = toRequestError(cause);
       onReach?.(error.status !== undefined);
       if (error.code === 'unauthorized') onSessionEnded?.();
+      if (error.code === 'forbidden') onRoleLost?.();
       throw error;
     }
   }

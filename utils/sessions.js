@@ -15,7 +15,9 @@ export function sessionsReducer(sessions, event) {
         endedTokens: current ? [...endedTokens, current.token] : endedTokens,
       };
     case 'userChanged':
-      return isAboutCurrent ? { endedTokens, current: { ...current, user: event.user } } : sessions;
+      return isAboutCurrent
+        ? { endedTokens, current: { ...current, user: { ...current.user, ...event.user } } }
+        : sessions;
     case 'expired':
       return isAboutCurrent ? { endedTokens, current: null } : sessions;
     case 'signedOut':

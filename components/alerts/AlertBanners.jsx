@@ -11,11 +11,12 @@ import { Touchable } from '../ui/Touchable';
 function AlertBanner({ alert, today }) {
   const { t } = useTranslation();
   const spoken = t('alerts.spoken', { title: alert.title });
+  const expiry = until(alert.expiresAt, today);
   useAnnouncement(spoken);
   return (
     <Touchable
       href={`/alerts/${alert.id}`}
-      aria-label={spoken}
+      aria-label={`${spoken}, ${expiry}`}
       className="flex-row items-center gap-3 rounded-3xl bg-alert px-4 py-3"
     >
       <Icon name="warning" tone="white" size={24} />
@@ -24,7 +25,7 @@ function AlertBanner({ alert, today }) {
           {alert.title}
         </Text>
         <Text variant="small" tone="white">
-          {until(alert.expiresAt, today)}
+          {expiry}
         </Text>
       </View>
       <Icon name="chevron-forward" tone="white" size={18} />

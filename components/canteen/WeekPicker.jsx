@@ -1,34 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays } from '../../rules/days';
+import { announce } from '../../utils/announce';
 import { dayRange } from '../../utils/dates';
 import { plainOptions } from '../../utils/options';
 import { Chips } from '../ui/Chips';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
+const weekName = (monday) => dayRange(monday, addDays(monday, 4));
+
 export function WeekPicker({ monday, onChange }) {
   const { t } = useTranslation();
+
+  function show(week) {
+    onChange(week);
+    announce(weekName(week));
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <IconButton
         icon="chevron-back"
         label={t('canteen.previousWeek')}
-        onPress={() => onChange(addDays(monday, -7))}
+        onPress={() => show(addDays(monday, -7))}
       />
       <Text
         role="heading"
         aria-level={2}
-        aria-live="polite"
+
         variant="strong"
         className="flex-1 text-center"
       >
-        {dayRange(monday, addDays(monday, 4))}
+        {weekName(monday)}
       </Text>
       <IconButton
         icon="chevron-forward"
         label={t('canteen.nextWeek')}
-        onPress={() => onChange(addDays(monday, 7))}
+        onPress={() => show(addDays(monday, 7))}
       />
     </View>
   );

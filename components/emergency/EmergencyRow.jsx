@@ -13,7 +13,10 @@ export function EmergencyRow({ entry: { label, number, smsOnly }, tone = 'danger
       tone={tone}
       title={label}
       detail={smsOnly && t('emergency.smsOnly')}
-      aria-label={t(smsOnly ? 'emergency.text' : 'emergency.call', { label, number })}
+      aria-label={t(smsOnly ? 'emergency.text' : 'emergency.call', {
+        label,
+        number: readable(number),
+      })}
       onPress={() => call(number, { smsOnly })}
     >
       <Text variant="title" tone={tone}>

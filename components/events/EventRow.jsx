@@ -1,4 +1,4 @@
-import { firstDayOf, fullWhen, shortWhen } from '../../utils/eventDates';
+import { firstDayOf, shortWhen } from '../../utils/eventDates';
 import { dotted } from '../../utils/lists';
 import { DayBadge } from '../ui/DayBadge';
 import { Row } from '../ui/Row';
@@ -7,7 +7,7 @@ export function EventRow({ event }) {
   return (
     <Row
       href={`/events/${event.id}`}
-      aria-label={dotted(event.title, fullWhen(event), event.placeName)}
+
       leading={<DayBadge day={firstDayOf(event)} />}
       title={event.title}
       detail={dotted(shortWhen(event), event.placeName)}

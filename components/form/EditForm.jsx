@@ -31,7 +31,7 @@ export function EditForm({
   const close = useLeaveGuard({ form, draft });
 
   async function submit(checked) {
-    const outcome = await (save ? save(checked, form) : api.patch(path, checked));
+    const outcome = await (save ? save(checked, form, draft.id) : api.patch(path, checked));
     if (outcome === false) return;
     showSuccess(savedMessage ?? t('common.saved'));
     close();

@@ -57,7 +57,7 @@ export function Form({ form, onSubmit, submitLabel, submitIcon, progress = null,
   return (
     <FormProvider {...form}>
       {/* What was typed during a slow send would be lost when it ends. */}
-      <View className={`gap-5 ${isBusy ? 'pointer-events-none' : ''}`}>
+      <View collapsable={false} className={`gap-5 ${isBusy ? 'pointer-events-none' : ''}`}>
         <HoldsContext value={setHoldCount}>{children}</HoldsContext>
       </View>
       {refusal && <Notice kind="danger" message={errorMessage(refusal)} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
+import { showError } from '../../utils/toast';
 import { ActionButton, Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Scroll } from '../ui/Scroll';
@@ -52,6 +53,7 @@ export function OnlineForm({ url, title }) {
           label={title}
           onLoadEnd={() => setLoaded(true)}
           onError={() => setFailed(true)}
+          onStepError={() => showError(t('info.stepFailed'))}
         />
         {!hasLoaded && (
           <View className="absolute inset-0 bg-background p-5">

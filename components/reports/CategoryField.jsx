@@ -36,7 +36,7 @@ export function CategoryField() {
               key={category}
               role="radio"
               aria-label={label}
-              aria-checked={isChosen}
+              isChosen={isChosen}
               onPress={() => choose(category)}
               className={`grow items-center justify-center gap-1 rounded-2xl border-2 px-1 py-3 ${width} ${isChosen ? 'border-primary bg-primary' : 'border-border bg-card'}`}
             >

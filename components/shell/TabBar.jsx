@@ -23,7 +23,7 @@ function Tab({ name, isActive, onPress }) {
     <Touchable
       role="tab"
       aria-label={label}
-      aria-selected={isActive}
+      isChosen={isActive}
       // Five labels cannot double in size side by side, so a long press shows one large.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}

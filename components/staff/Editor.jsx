@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../context/SessionContext';
 import { useReadOnce } from '../../hooks/useRead';
@@ -42,9 +40,8 @@ export function Editor({
   const sourceId = isNew ? query.copy : id;
   const source = useReadOnce(sourceId ? `/staff/${kind}/${sourceId}` : null);
   const saveVersion = useSaveVersion(path);
-  const [draftId] = useState(randomUUID);
 
-  async function create(values) {
+  async function create(values, form, draftId) {
     if (confirmNew && !(await confirmNew(values))) return false;
     return api.post(`/staff/${kind}`, { ...values, draftId });
   }

@@ -17,7 +17,7 @@ export function CheckRow({ role = 'checkbox', label, isChecked, onPress }) {
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={isChecked}
+      isChosen={isChecked}
       onPress={press}
       className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-4 py-3 ${isChecked ? 'border-accent' : 'border-border'}`}
     >

@@ -14,7 +14,7 @@ export function Chip({ label, role = 'button', isChecked, onPress }) {
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={isChecked}
+      isChosen={isChecked}
       onPress={press}
       className={`max-w-full flex-row items-center justify-center gap-1 rounded-3xl border-2 px-4 py-2 ${isChecked ? 'border-primary bg-primary' : 'border-border bg-card'}`}
     >

@@ -17,6 +17,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }) {
       accessible
       // Unlike a View, a Switch ignores aria-label.
       accessibilityLabel={row.title}
+      accessibilityState={{ checked: value, disabled }}
       style={{ alignSelf: 'center' }}
       value={value}
       disabled={disabled}

@@ -1,14 +1,32 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
+
+// iOS has no such roles, and React Native would name them in English only.
+// A button that is selected says the same thing in the phone's language.
+const NOT_ON_IOS = ['checkbox', 'radio', 'tab'];
+
+function roleProps(role, isChosen) {
+  if (Platform.OS === 'ios' && NOT_ON_IOS.includes(role))
+    return { role: 'button', 'aria-selected': isChosen };
+  return { role, [role === 'tab' ? 'aria-selected' : 'aria-checked']: isChosen };
+}
 
 /**
  * Whatever can be tapped: at least 48 points, and dimmed while pressed. With `href` it opens that
  * screen through `navigate`, which ignores the second half of a double tap.
  */
-export function Touchable({ href, onPress, role = 'button', disabled, className = '', ...props }) {
+export function Touchable({
+  href,
+  onPress,
+  role = 'button',
+  isChosen,
+  disabled,
+  className = '',
+  ...props
+}) {
   return (
     <Pressable
-      role={role}
+      {...roleProps(role, isChosen)}
       disabled={disabled}
       onPress={() => (href ? router.navigate(href) : onPress())}
       className={`min-h-12 min-w-12 active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}

@@ -72,7 +72,7 @@ test('an alert sent while the live connection is down shows once it is back', as
 test('a guest cannot choose topics', async () => {
   await phone.open(SETTINGS);
 
-  expect(screen.getByRole('switch', { name: 'Weather' })).toHaveProp('disabled', true);
+  expect(screen.getByRole('switch', { name: 'Weather' })).toBeDisabled();
 });
 
 describe('the registered phone of a resident who follows the weather', () => {

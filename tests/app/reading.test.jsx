@@ -181,7 +181,7 @@ describe('emergency numbers, on a first launch with no network', () => {
   });
 
   test('114 starts a text message', async () => {
-    await tap(/^Text 114/);
+    await tap(/by text message only, 114/);
 
     expect(phone.services.calls.text).toHaveBeenCalledWith('114');
   });

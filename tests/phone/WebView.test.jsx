@@ -3,7 +3,7 @@ import { useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
 import { WebView } from '../../phone/WebView';
-import { androidTest } from './support/platforms';
+import { androidTest, iosTest } from './support/platforms';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.fn() }));
 
@@ -56,6 +56,16 @@ test.each(['onError', 'onRenderProcessGone', 'onContentProcessDidTerminate'])(
     expect(onError).toHaveBeenCalled();
   },
 );
+
+iosTest('a next page that fails to load leaves the filled-in one on screen', () => {
+  const [onStepError, preventDefault] = [jest.fn(), jest.fn()];
+  render(<WebView url="https://forms.example" onError={onError} onStepError={onStepError} />);
+  native().onLoad();
+  native().onError({ preventDefault });
+  expect([preventDefault, onStepError, onError].map(({ mock }) => mock.calls.length)).toEqual([
+    1, 1, 0,
+  ]);
+});
 
 androidTest("the back button returns to the form's previous page", () => {
   show();

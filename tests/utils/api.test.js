@@ -49,6 +49,12 @@ test('any other call is given 10 seconds', async () => {
   expect(request.mock.lastCall[0].timeout).toBe(10_000);
 });
 
+test("Android's time-out counts as too slow, not as unreachable", async () => {
+  const api = failingWith({ code: 'ERR_NETWORK', request: { responseText: 'timeout' } });
+
+  await expect(api.get('/news')).rejects.toMatchObject({ code: 'too_slow' });
+});
+
 test("a proxy's error page means that the server is out of reach", async () => {
   const api = failingWith({ response: { status: 502, data: '<h1>Bad Gateway</h1>' } });
 

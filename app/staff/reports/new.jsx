@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../../components/form/Form';
 import { RestoredNotice } from '../../../components/form/RestoredNotice';
@@ -23,10 +21,9 @@ export default function PhonedInReport() {
     defaultValues: BLANK_REPORT,
   });
   const close = useLeaveGuard({ form, draft });
-  const [draftId] = useState(randomUUID);
 
   async function save(values) {
-    const { number } = await api.post('/staff/reports', { ...values, draftId });
+    const { number } = await api.post('/staff/reports', { ...values, draftId: draft.id });
     showSuccess(t('triage.logged', { number }));
     close();
     refresh('reports');

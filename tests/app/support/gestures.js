@@ -1,12 +1,12 @@
 // What a person does. Controls are found as a screen reader finds them: by role and label.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Platform, RefreshControl } from 'react-native';
 
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 }
 
-export const choose = (name) => tap(name, 'radio');
+export const choose = (name) => tap(name, Platform.OS === 'ios' ? 'button' : 'radio');
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -3,7 +3,6 @@ import './styles';
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
-import { fetch, FormData, WebSocket } from 'undici';
 
 // Libraries whose native half is missing under Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,6 +15,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 
 // Node's networking takes the place of the phone's.
+performance.markResourceTiming = () => {};
+const { fetch, FormData, WebSocket } = require('undici');
 Object.assign(globalThis, { fetch, FormData, WebSocket });
 
 // A list draws its rows once it has measured itself and them.
