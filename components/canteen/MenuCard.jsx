@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { weekdayAndNumber } from '../../utils/dates';
 import { dotted } from '../../utils/lists';
 import { Card } from '../ui/Card';
@@ -33,6 +34,7 @@ function Allergens({ allergens, watched }) {
 }
 
 export function MenuCard({ day, menu, isToday, watched, ...card }) {
+  const isTextLarge = useLargeText();
   const { t } = useTranslation();
   return (
     <Card isHighlighted={isToday} {...card}>
@@ -40,11 +42,11 @@ export function MenuCard({ day, menu, isToday, watched, ...card }) {
         {dotted(weekdayAndNumber(day), isToday && t('dates.today'))}
       </Text>
       {COURSES.filter((course) => menu?.[course]).map((course) => (
-        <View key={course} className="flex-row items-baseline gap-3">
-          <Text variant="small" tone="muted" className="min-w-14">
+        <View key={course} className={isTextLarge ? '' : 'flex-row items-baseline gap-3'}>
+          <Text variant="small" tone="muted" className="min-w-14 shrink-0">
             {t(`fields.${course}`)}
           </Text>
-          <Text variant={course === 'main' ? 'strong' : 'body'} className="flex-1">
+          <Text variant={course === 'main' ? 'strong' : 'body'} className="min-w-0 shrink">
             {menu[course]}
           </Text>
         </View>

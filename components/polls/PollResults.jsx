@@ -23,13 +23,17 @@ export function PollResults({ poll: { options, results, myOptionIds, multiple } 
             accessible
             role="group"
             aria-label={dotted(label, share, mine)}
-            className="mt-2 gap-1.5"
+            className="mt-2 gap-0.5"
           >
-            <View className="flex-row gap-3">
-              <Text className="flex-1">{label}</Text>
-              <Text variant="strong">{share}</Text>
+            <Text>{label}</Text>
+            <View className="flex-row items-center gap-3">
+              <View className="flex-1">
+                <Bar percent={percent} />
+              </View>
+              <Text variant="strong" className="min-w-14 text-right">
+                {share}
+              </Text>
             </View>
-            <Bar percent={percent} />
             {mine && <Tag tone="success" icon="checkmark" label={mine} />}
           </View>
         );

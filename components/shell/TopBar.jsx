@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { village } from '../../rules/village';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -8,10 +9,11 @@ import { Touchable } from '../ui/Touchable';
 
 export function TopBar() {
   const { t } = useTranslation();
+  const isTextLarge = useLargeText();
   return (
     <View className="flex-row items-center gap-2 border-b border-border py-2 pl-5 pr-4">
-      <Icon name="business" tone="accent" />
-      <Text variant="strong" className="flex-1">
+      {!isTextLarge && <Icon name="business" tone="accent" />}
+      <Text variant={isTextLarge ? 'tag' : 'strong'} className="flex-1">
         {village.name}
       </Text>
       <IconButton icon="search-outline" label={t('search.title')} href="/screens/search" />
