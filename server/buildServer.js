@@ -36,6 +36,8 @@ export async function buildServer({
     trustProxy: settings.trustProxy,
     logger: loggerOptions(logLevel),
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs one line at most, so it needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     frameworkErrors: sendError,
   });
 
