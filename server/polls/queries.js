@@ -1,14 +1,10 @@
 import { findFormerVotes } from './formerVoters.js';
 
-export const talliesOfPoll = (sql) => sql`(
-  select coalesce(json_agg(tally), '[]')
-  from (select voters, counts from poll_tallies where poll_id = polls.id) as tally)`;
-
 /** Polls with their tallies and the vote of `user`, who is null for a guest. */
 async function selectPolls(sql, { user, secret, now }, clauses) {
   const polls = await sql`
-    select polls.*, ${talliesOfPoll(sql)} as tallies, mine.option_ids as my_option_ids
-    from polls
+    select polls.*, tallies, mine.option_ids as my_option_ids
+    from polls join tallies_by_poll using (id)
     left join poll_votes as mine on mine.poll_id = polls.id and mine.user_id = ${user?.id ?? null}
     ${clauses}`;
   const unansweredIds = polls

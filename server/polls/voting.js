@@ -2,7 +2,7 @@ import { conflict, invalid, orNotFound } from '../http/errors.js';
 import { lockAccount } from '../submissions.js';
 import { voterHash } from './formerVoters.js';
 import { stateOf } from './presentPoll.js';
-import { findPoll, talliesOfPoll } from './queries.js';
+import { findPoll } from './queries.js';
 
 export const TALLY_SHARDS = 32;
 
@@ -35,7 +35,7 @@ async function insertVote(sql, { user, secret, now }, pollId, optionIds) {
         voters = tally.voters + 1,
         counts = array(select unnest(tally.counts) + unnest(excluded.counts))
     )
-    select polls.*, ${talliesOfPoll(sql)} as tallies from accepting_poll as polls, vote`;
+    select accepting_poll.*, tallies from accepting_poll join tallies_by_poll using (id), vote`;
   return poll;
 }
 
