@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useApi } from '../context/SessionContext';
 import { isSearchable, matcher, searchableText } from '../rules/search';
 
@@ -42,7 +42,9 @@ function matching(items, index, query) {
  * `results` is null until enough is typed, and `box` feeds a SearchBox.
  */
 export function useSearch(items, section) {
-  const [query, setQuery] = useState('');
+  const [typed, setTyped] = useState('');
+  // On a slow phone the letter shows first, and the results as soon as they can.
+  const query = useDeferredValue(typed);
   const index = useIndex(items);
   const results = items && isSearchable(query) ? matching(items, index, query) : null;
 
@@ -56,5 +58,5 @@ export function useSearch(items, section) {
       },
   );
 
-  return { results, box: { value: query, onChange: setQuery, onSubmitEditing: log } };
+  return { results, box: { value: typed, onChange: setTyped, onSubmitEditing: log } };
 }

@@ -3,7 +3,7 @@ import { day, optional, text } from './fields.js';
 import { z } from './zod.js';
 
 export const REPEATS = ['weekly', 'monthly', 'listed'];
-export const MAX_COLLECTION_DAYS = 1000;
+const MAX_COLLECTION_DAYS = 1000;
 
 const collectionLabel = text(1, 100);
 export const collectionArea = optional(text(1, 100));

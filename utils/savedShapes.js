@@ -32,7 +32,6 @@ const SHAPES = {
   }),
   '/menus': listOf({ school: string, date: day, allergens: strings }).extend({ schools: strings }),
   '/news': listOf({ id: string, title: string, body: string, publishedAt: instant, attachments }),
-  '/polls': listOf({ id: string, closesAt: instant, options: z.array(z.object({ id: string })) }),
   '/town-hall': z.object({ phone: string.nullable(), hours: string.nullable() }),
 };
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
 import { REPORT_CATEGORIES } from '../../rules/reports';
-import { feel } from '../../utils/haptics';
 import { Field } from '../form/Field';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,11 +13,6 @@ export function CategoryField() {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name: 'category' });
   const width = useLargeText() ? 'basis-[45%]' : 'basis-[30%]';
-
-  function choose(category) {
-    feel.choice();
-    field.onChange(category);
-  }
 
   return (
     <Field label={t('fields.category')} problem={fieldState.error?.message}>
@@ -37,7 +31,7 @@ export function CategoryField() {
               role="radio"
               aria-label={label}
               isChosen={isChosen}
-              onPress={() => choose(category)}
+              onPress={() => field.onChange(category)}
               className={`grow items-center justify-center gap-1 rounded-2xl border-2 px-1 py-3 ${width} ${isChosen ? 'border-primary bg-primary' : 'border-border bg-card'}`}
             >
               <Icon name={CATEGORY_ICONS[category]} tone={tone} size={24} />

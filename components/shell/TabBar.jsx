@@ -2,7 +2,6 @@ import { BottomTabBarHeightCallbackContext } from 'expo-router/js-tabs';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { feel } from '../../utils/haptics';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -48,7 +47,6 @@ export function TabBar({ state, navigation, insets }) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function open(route) {
-    feel.choice();
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   }

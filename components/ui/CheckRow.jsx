@@ -1,4 +1,3 @@
-import { feel } from '../../utils/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,16 +8,12 @@ const ICONS = {
 };
 
 export function CheckRow({ role = 'checkbox', label, isChecked, onPress }) {
-  function press() {
-    feel.choice();
-    onPress();
-  }
   return (
     <Touchable
       role={role}
       aria-label={label}
       isChosen={isChecked}
-      onPress={press}
+      onPress={onPress}
       className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-4 py-3 ${isChecked ? 'border-accent' : 'border-border'}`}
     >
       <Icon

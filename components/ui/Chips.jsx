@@ -1,21 +1,16 @@
 import { View } from 'react-native';
-import { feel } from '../../utils/haptics';
 import { toggled } from '../../utils/lists';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function Chip({ label, role = 'button', isChecked, onPress }) {
-  function press() {
-    feel.choice();
-    onPress();
-  }
   return (
     <Touchable
       role={role}
       aria-label={label}
       isChosen={isChecked}
-      onPress={press}
+      onPress={onPress}
       className={`max-w-full flex-row items-center justify-center gap-1 rounded-3xl border-2 px-4 py-2 ${isChecked ? 'border-primary bg-primary' : 'border-border bg-card'}`}
     >
       {isChecked && role === 'checkbox' && <Icon name="checkmark" tone="white" size={18} />}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Platform, Pressable } from 'react-native';
+import { feel } from '../../utils/haptics';
 
 // iOS has no such roles, and React Native would name them in English only.
 // A button that is selected says the same thing in the phone's language.
@@ -24,11 +25,17 @@ export function Touchable({
   className = '',
   ...props
 }) {
+  function press() {
+    if (isChosen !== undefined) feel.choice();
+    if (href) router.navigate(href);
+    else onPress();
+  }
+
   return (
     <Pressable
       {...roleProps(role, isChosen)}
       disabled={disabled}
-      onPress={() => (href ? router.navigate(href) : onPress())}
+      onPress={press}
       className={`min-h-12 min-w-12 active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}
       {...props}
     />
