@@ -3,9 +3,11 @@ import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { sessionUserFinder } from './accounts/sessions.js';
 import { openChanges } from './changes.js';
 import { notFound, sendError } from './http/errors.js';
 import { guardStaffRoute } from './http/guards.js';
+import { fingerprint } from './http/sharedAnswer.js';
 import { loggerOptions } from './logging.js';
 import { ROUTES } from './routes.js';
 
@@ -44,6 +46,7 @@ export async function buildServer({
   const changes = await openChanges(sql, app.log);
   const services = { sql, boss, identity, push, settings, now, changes };
   for (const [name, service] of Object.entries(services)) app.decorate(name, service);
+  app.decorate('findSessionUser', sessionUserFinder(sql, now));
   app.decorateRequest('user', null);
   boss.on('error', (err) => app.log.error({ err }, 'The job queue failed'));
 
@@ -58,7 +61,7 @@ export async function buildServer({
   });
 
   await app.register(rateLimit, { global: false, timeWindow: '1 minute' });
-  await app.register(etag, { weak: true });
+  await app.register(etag, { weak: true, hashFn: fingerprint });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   for (const routes of ROUTES) await app.register(routes);
   return app;

@@ -1,4 +1,3 @@
-import { findSessionUser } from '../accounts/sessions.js';
 import { ApiError } from './errors.js';
 
 const notSignedIn = () => new ApiError(401, 'unauthorized', 'Sign in first.');
@@ -10,8 +9,7 @@ export const sessionTokenOf = (request) =>
 export async function allowGuest(request) {
   const token = sessionTokenOf(request);
   if (!token) return;
-  const { sql, now } = request.server;
-  request.user = await findSessionUser(sql, token, now());
+  request.user = await request.server.findSessionUser(token);
   if (!request.user) throw notSignedIn();
 }
 

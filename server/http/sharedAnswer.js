@@ -10,9 +10,11 @@ const MAX_ANSWERS_PER_ROUTE = 50;
 
 const compress = promisify(gzip);
 
+export const fingerprint = (body) => hash('sha1', body, 'base64url');
+
 async function prepare(content, previous) {
   const body = Buffer.from(typeof content === 'string' ? content : JSON.stringify(content));
-  const etag = `W/"${hash('sha1', body, 'base64url')}"`;
+  const etag = `W/"${fingerprint(body)}"`;
   return etag === previous?.etag ? previous : { body, etag, gzipped: await compress(body) };
 }
 

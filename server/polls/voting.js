@@ -14,18 +14,18 @@ async function insertVote(sql, { user, secret, now }, pollId, optionIds) {
   const [poll] = await sql`
     with accepting_poll as (
       select *, array(
-        select (option_id = any(${optionIds}::uuid[]))::integer from unnest(option_ids) as option_id
+        select (option_id = any(chosen))::integer from unnest(option_ids) as option_id
       ) as my_counts
-      from polls
-      where id = ${pollId} and opens_at <= ${now} and ${now} < closes_at
-        and option_ids @> ${optionIds}::uuid[] and (multiple or ${optionIds.length === 1})
+      from polls, cast(${now} as timestamptz) as voted_at, cast(${optionIds} as uuid[]) as chosen
+      where id = ${pollId} and opens_at <= voted_at and voted_at < closes_at
+        and option_ids @> chosen and (multiple or cardinality(chosen) = 1)
         and exists (select from users where id = ${user.id} and deleted_at is null for key share)
         and not exists (
           select from former_voters where identity_hash = ${voterHash(secret, user, pollId)})
       for share
     ), vote as (
       insert into poll_votes (poll_id, user_id, option_ids, created_at)
-      select id, ${user.id}, ${optionIds}::uuid[], ${now} from accepting_poll
+      select id, ${user.id}, chosen, voted_at from accepting_poll
       on conflict (user_id, poll_id) do nothing
       returning poll_id
     ), counted as (
@@ -35,7 +35,9 @@ async function insertVote(sql, { user, secret, now }, pollId, optionIds) {
         voters = tally.voters + 1,
         counts = array(select unnest(tally.counts) + unnest(excluded.counts))
     )
-    select accepting_poll.*, tallies from accepting_poll join tallies_by_poll using (id), vote`;
+    select id, version, question, option_ids, option_labels, multiple, opens_at, closes_at,
+      my_counts, tallies
+    from accepting_poll join tallies_by_poll using (id), vote`;
   return poll;
 }
 
