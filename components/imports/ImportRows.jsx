@@ -6,11 +6,13 @@ import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
+const ENDING_IN_A_DAY = ['day_not_in_file', 'weekend'];
+
 export function useProblemMessage() {
   const { t } = useTranslation();
   return ({ code, field, value, message }) =>
     t(`imports.problems.${code}`, {
-      value,
+      value: ENDING_IN_A_DAY.includes(code) ? value.replace(/\d{4}-\d\d-\d\d$/, dateOf) : value,
       field: field && t(`fields.${field}`),
       defaultValue: message,
     });

@@ -2,24 +2,21 @@ import { memberSchema } from '../../rules/members.js';
 import { checkConnection, connect } from '../database.js';
 import { DATABASE_URL, readVariables } from '../settings.js';
 import { runCommand, StartupError } from '../startup.js';
+import { describeAccount } from './describeAccount.js';
 import { listStaff, setRole } from './queries.js';
 
 const USAGE = `Usage: npm run staff -- add CODE | remove CODE | list
 A person finds their CODE in the app, under Account.`;
 
-const describe = ({ code, displayName }) =>
-  // A name is a resident's own text, and a terminal would obey its control characters.
-  `${code} ${displayName?.replace(/\p{Cc}/gu, ' ') ?? '(no name yet)'}`;
-
 async function list(sql) {
   const staff = await listStaff(sql);
-  return staff.map(describe).join('\n') || 'Nobody is staff.';
+  return staff.map(describeAccount).join('\n') || 'Nobody is staff.';
 }
 
 async function changeRole(sql, code, role) {
   const member = await setRole(sql, code, role);
   if (!member) throw new StartupError(`No account has the code ${code}.`);
-  return `${describe(member)} now has the ${role} role.`;
+  return `${describeAccount(member)} now has the ${role} role.`;
 }
 
 function chooseAction([name, ...words]) {

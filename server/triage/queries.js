@@ -44,12 +44,14 @@ export async function findReportWithAuthor(sql, id) {
   return report;
 }
 
-/** Says whether it stored the report, which it does not when its draft is already there. */
-export async function insertPhonedIn(sql, values, now) {
+/** Says whether the report is new. A draft that is already there takes these values instead. */
+export async function savePhonedIn(sql, values, now) {
   const { count } = await sql`
     insert into reports ${sql({ ...values, phonedIn: true, createdAt: now, updatedAt: now })}
     on conflict do nothing`;
-  return count > 0;
+  if (count > 0) return true;
+  await sql`update reports set ${sql(values)} where phoned_in and draft_id = ${values.draftId}`;
+  return false;
 }
 
 export async function findPhonedIn(sql, draftId) {

@@ -22,7 +22,7 @@ import {
   deleteNote,
   findPhonedIn,
   findReportWithAuthor,
-  insertPhonedIn,
+  savePhonedIn,
   listPins,
   listSavedReplies,
   pageInbox,
@@ -66,7 +66,7 @@ export async function triageRoutes(app) {
 
   app.post('/staff/reports', { schema: { body: draftBody } }, async ({ body }, reply) => {
     const { draftId } = body;
-    const isNew = await insertPhonedIn(sql, { ...toReportRow(body), draftId }, now());
+    const isNew = await savePhonedIn(sql, { ...toReportRow(body), draftId }, now());
     changes.announce('reports');
     reply.code(isNew ? 201 : 200);
     return presentDetail(sql, await findPhonedIn(sql, draftId));

@@ -96,6 +96,17 @@ describe('triage', () => {
     assert.equal((await read('')).items.length, 1);
   });
 
+  test('a phoned-in draft corrected after a lost answer keeps the correction', async () => {
+    await phoneIn({ draftId: 'call' });
+
+    const { description } = await phoneIn({
+      draftId: 'call',
+      description: 'It is the other lamp.',
+    });
+
+    assert.equal(description, 'It is the other lamp.');
+  });
+
   test('possible duplicates lie within 50 metres, nearest first', async () => {
     await phoneIn({ lng: PIN.lng + 0.0006 });
     await phoneIn({ lat: PIN.lat + 0.0001 });
