@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transform } = require('jest-expo/jest-preset');
 
 const SOURCE_FILES = '\\.[jt]sx?$';
@@ -25,6 +26,8 @@ const screens = (files) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // Each worker has an API of its own, and PostgreSQL allows 100 connections unless told otherwise.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     project('utils', 'ios', { testMatch: ['<rootDir>/tests/utils/*.test.js'] }),
     project('phone', 'ios', phone),
