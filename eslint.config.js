@@ -21,6 +21,8 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-restricted-paths': ['error', { zones: oneWayImports }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },

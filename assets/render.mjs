@@ -1,6 +1,6 @@
 // Draws every picture of images/ from mark.svg: `node assets/render.mjs`.
-import { readFile, writeFile } from 'node:fs/promises';
 import { Buffer } from 'node:buffer';
+import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import palette from '../utils/palette.js';
 

@@ -30,7 +30,6 @@ export function useDraftForm({ name, schema, defaultValues }) {
   const draft = {
     ...kept,
     wasRestored: kept.restoredValues !== undefined,
-    keep: () => kept.keep(form.getValues()),
     startAgain() {
       form.reset(defaultValues);
       const forgetting = kept.forget();

@@ -1,22 +1,10 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useStorage } from '../context/StorageContext';
 import { errorMessage } from '../utils/messages';
 import { showError } from '../utils/toast';
-
-// Android may kill the app while the camera is open. This names the screen to come back to.
-const SCREEN_BEHIND_CAMERA = 'screenBehindCamera';
-
-export function useReturnFromCamera() {
-  const { preferences } = useStorage();
-  useEffect(() => {
-    const href = preferences.get(SCREEN_BEHIND_CAMERA);
-    if (!href) return;
-    preferences.remove(SCREEN_BEHIND_CAMERA);
-    router.navigate(href);
-  }, [preferences]);
-}
+import { SCREEN_BEHIND_CAMERA } from './useReturnFromCamera';
 
 /** Hands `onPicked` the names of new photos. `denied` is null, `camera` or `gallery`. */
 export function usePhotoPicker(onPicked) {

@@ -8,12 +8,10 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 // was left by an earlier installation.
 const INSTALLATION_MARK = 'phone.hasStoredSession';
 
-const clear = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
-
 export const sessionStore = {
   async read() {
     if (!(await AsyncStorage.getItem(INSTALLATION_MARK))) {
-      await clear();
+      await SecureStore.deleteItemAsync(KEY, OPTIONS);
       return null;
     }
     // A damaged keystore must not keep anyone from the emergency numbers: start as a guest.
@@ -24,6 +22,4 @@ export const sessionStore = {
     await SecureStore.setItemAsync(KEY, JSON.stringify(session), OPTIONS);
     await AsyncStorage.setItem(INSTALLATION_MARK, 'true');
   },
-
-  clear,
 };

@@ -1,5 +1,6 @@
 import { text } from '../rules/fields.js';
 import { z } from '../rules/zod.js';
+import { lockAccount } from './accounts/lockAccount.js';
 import { ApiError } from './http/errors.js';
 import { quotaOf } from './quota.js';
 
@@ -9,16 +10,6 @@ export const draftBody = z.looseObject({ draftId: text(1, 100) });
 export const authorColumn = (sql) => sql`
   (select json_build_object('displayName', display_name, 'phone', phone)
    from users where users.id = user_id) as author`;
-
-/**
- * Holds an account until the transaction ends. Its writes then run one at a time, and none can
- * leave a row that points to it after it was deleted.
- */
-export async function lockAccount(sql, { id }) {
-  const [account] = await sql`
-    select id from users where id = ${id} and deleted_at is null for no key update`;
-  if (!account) throw new ApiError(401, 'unauthorized', 'This account was deleted.');
-}
 
 /**
  * Stores a resident's draft once, within their quota of its `kind`, and gives its row.

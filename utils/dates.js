@@ -17,9 +17,11 @@ const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 export const dayOf = (value) => format(toDate(value), 'yyyy-MM-dd');
 export const timeOf = (value) => show(value, 'HH:mm');
 export const dayNumber = (value) => show(value, 'd');
+const dayInText = (value) => (dayNumber(value) === '1' ? t('dates.first') : dayNumber(value));
 export const shortMonth = (value) => show(value, 'MMM').replace('.', '');
 export const monthAndYear = (value) => capitalised(show(value, 'MMMM yyyy'));
-export const weekdayAndNumber = (value) => capitalised(show(value, 'EEEE d'));
+export const weekdayAndNumber = (value) =>
+  capitalised(`${show(value, 'EEEE')} ${dayInText(value)}`);
 
 /** "6 January", with the year when it is not this one. */
 export function dateOf(value) {
@@ -43,7 +45,7 @@ export const dateAndTime = (value) =>
 /** "4 – 8 January", or "28 December – 1 January". */
 export function dayRange(first, last) {
   const isOneMonth = first.slice(0, 7) === last.slice(0, 7);
-  return `${isOneMonth ? dayNumber(first) : dateOf(first)} – ${dateOf(last)}`;
+  return `${isOneMonth ? dayInText(first) : dateOf(first)} – ${dateOf(last)}`;
 }
 
 /** The instant at which the phone's clock shows `time` on `day`. */

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { dateAndTime, dayOf, dayRange, timeOf, weekdayAndDate } from './dates';
-import { dotted } from './lists';
+import { dotted } from './dotted';
 
 export const firstDayOf = (event) => (event.allDay ? event.firstDay : dayOf(event.startsAt));
 

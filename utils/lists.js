@@ -21,6 +21,3 @@ export function swapped(list, first, second) {
   [copy[first], copy[second]] = [list[second], list[first]];
   return copy;
 }
-
-/** "08:00 · Church square", leaving out what is missing. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

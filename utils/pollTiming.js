@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { dateAndTime, dateOf, dayOf, until } from './dates';
 
-/** A saved poll closes on the phone too. */
+/** A poll already on screen closes on the phone too. */
 export const isOpen = (poll, now) => poll.state === 'open' && poll.closesAt > now;
 
 export function pollTiming(poll, now) {

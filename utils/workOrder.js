@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { dotted } from './lists';
+import { dotted } from './dotted';
 
 const mapLink = ({ lat, lng }) => `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}&zoom=18`;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BodyText } from '../../components/contact/BodyText';
 import { ShareButton } from '../../components/contact/ShareButton';
 import { Attachments } from '../../components/files/Attachments';
-import { Heading } from '../../components/ui/Section';
+import { Heading } from '../../components/ui/Heading';
 import { DetailScreen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { ZoomablePicture } from '../../components/ui/ZoomablePicture';

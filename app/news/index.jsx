@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NewsRow } from '../../components/news/NewsRow';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -6,7 +7,6 @@ import { Screen } from '../../components/ui/Screen';
 import { useRead } from '../../hooks/useRead';
 import { village } from '../../rules/village';
 import { withQuery } from '../../utils/paths';
-import { useLocalSearchParams } from 'expo-router';
 
 /** The news that comes after what Home shows. */
 export default function OlderNews() {

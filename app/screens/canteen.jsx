@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { SchoolPicker } from '../../components/canteen/SchoolPicker';
 import { WeekMenus } from '../../components/canteen/WeekMenus';
-import { SchoolPicker, WeekPicker } from '../../components/canteen/WeekPicker';
+import { WeekPicker } from '../../components/canteen/WeekPicker';
 import { NotLoaded } from '../../components/ui/Loaded';
 import { OfflineNotice } from '../../components/ui/OfflineNotice';
 import { Row } from '../../components/ui/Row';

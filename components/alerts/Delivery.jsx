@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../hooks/useRead';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Text } from '../ui/Text';
 
 const REFRESH_MS = 1500;

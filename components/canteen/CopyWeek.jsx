@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useContent } from '../../context/ContentContext';
 import { useApi } from '../../context/SessionContext';
 import { addDays } from '../../rules/days';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { showSuccess } from '../../utils/toast';
 import { ActionButton, Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { SchoolPicker, WeekPicker } from './WeekPicker';
+import { SchoolPicker } from './SchoolPicker';
+import { WeekPicker } from './WeekPicker';
 
 /** Copies a school's week onto another week, or to another school. */
 export function CopyWeek({ monday, school, schools, onCopied }) {

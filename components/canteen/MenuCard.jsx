@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
 import { weekdayAndNumber } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { addDays } from '../../rules/days';
 import { announce } from '../../utils/announce';
 import { dayRange } from '../../utils/dates';
-import { plainOptions } from '../../utils/options';
-import { Chips } from '../ui/Chips';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -40,18 +38,5 @@ export function WeekPicker({ monday, onChange }) {
         onPress={() => show(addDays(monday, 7))}
       />
     </View>
-  );
-}
-
-export function SchoolPicker({ schools, school, onChange }) {
-  const { t } = useTranslation();
-  if (schools.length < 2) return null;
-  return (
-    <Chips
-      label={t('fields.school')}
-      options={plainOptions(schools)}
-      value={school}
-      onChange={onChange}
-    />
   );
 }

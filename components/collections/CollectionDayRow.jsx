@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { collectionName } from '../../utils/collectionDays';
 import { dateOf, nearDay } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { DayBadge } from '../ui/DayBadge';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';

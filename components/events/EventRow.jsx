@@ -1,5 +1,5 @@
+import { dotted } from '../../utils/dotted';
 import { firstDayOf, shortWhen } from '../../utils/eventDates';
-import { dotted } from '../../utils/lists';
 import { DayBadge } from '../ui/DayBadge';
 import { Row } from '../ui/Row';
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContent } from '../../context/ContentContext';
 import { useApi } from '../../context/SessionContext';
@@ -17,19 +15,10 @@ export function AddForm({ path, schema, blank, submitLabel, confirmFirst, childr
   const api = useApi();
   const { refresh } = useContent();
   const { form, draft } = useDraftForm({ name: path, schema, defaultValues: blank });
-  const lastTry = useRef(null);
-
-  // The server ignores an id that it has seen, so a correction after a lost answer needs a new one.
-  function draftIdOf(values) {
-    const content = JSON.stringify(values);
-    if (lastTry.current?.content !== content) lastTry.current = { content, draftId: randomUUID() };
-    return lastTry.current.draftId;
-  }
 
   async function add(values) {
     if (confirmFirst && !(await confirmFirst(values))) return;
-    await api.post(path, { ...values, draftId: draftIdOf(values) });
-    lastTry.current = null;
+    await api.post(path, { ...values, draftId: draft.id });
     await draft.startAgain();
     showSuccess(t('common.saved'));
     await refresh(subjectOf(path));

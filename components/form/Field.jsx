@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { problemMessage } from '../../utils/messages';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

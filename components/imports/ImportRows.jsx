@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { dateOf, weekdayAndDate } from '../../utils/dates';
+import { dotted } from '../../utils/dotted';
 import { fullWhen } from '../../utils/eventDates';
-import { dotted } from '../../utils/lists';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';

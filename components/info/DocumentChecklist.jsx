@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../hooks/usePreference';
-import { dotted, toggled } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
+import { toggled } from '../../utils/lists';
 import { CheckRow } from '../ui/CheckRow';
 import { Section } from '../ui/Section';
 

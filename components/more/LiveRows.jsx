@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useNow';
 import { usePolls } from '../../hooks/usePolls';
 import { useRead } from '../../hooks/useRead';
 import { nearDay } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { menusPath } from '../../utils/paths';
 import { Row } from '../ui/Row';
 

@@ -5,7 +5,7 @@ import { Rect, Svg } from 'react-native-svg';
 import { useColours } from '../../hooks/useColours';
 import { REPORT_CATEGORIES } from '../../rules/reports';
 import { monthAndYear } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { translatedOptions, withAll } from '../../utils/options';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Bar } from '../ui/Bar';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { MAX_PHOTOS } from '../../rules/reports';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Field } from '../form/Field';
 import { PhotoButtons } from '../form/PhotoButtons';
 import { IconButton } from '../ui/IconButton';

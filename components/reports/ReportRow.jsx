@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { dateOf } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import { useContent } from '../../context/ContentContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useApi, useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 

@@ -58,7 +58,6 @@ export function Reordering({ kind, items, describe, onDone }) {
   return (
     <StaffScreen kind={kind}>
       <List
-        read={{ data: { items: arranged } }}
         renderItem={renderItem}
         header={
           <>

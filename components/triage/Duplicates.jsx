@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { REPORT_CATEGORIES, REPORT_STATUSES } from '../../rules/reports';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { translatedOptions, withAll } from '../../utils/options';
 import { Chips } from '../ui/Chips';
 import { Fold } from '../ui/Fold';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { noteSchema } from '../../rules/reports';
 import { dateAndTime } from '../../utils/dates';
-import { dotted } from '../../utils/lists';
+import { dotted } from '../../utils/dotted';
 import { AddForm } from '../form/AddForm';
 import { TextField } from '../form/TextField';
 import { Card } from '../ui/Card';

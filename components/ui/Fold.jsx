@@ -4,8 +4,8 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 
 /** A row that unfolds its children under it. */
-export function Fold({ startsOpen = false, children, ...row }) {
-  const [isOpen, setOpen] = useState(startsOpen);
+export function Fold({ children, ...row }) {
+  const [isOpen, setOpen] = useState(false);
   const chevron = <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" size={18} />;
   return (
     <View className="gap-2">

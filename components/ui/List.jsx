@@ -1,15 +1,16 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useContentSpacing } from '../../hooks/useContentSpacing';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ActionButton } from './Button';
-import { useContentSpacing } from './contentSpacing';
 import { NotLoaded } from './Loaded';
 import { OfflineNotice } from './OfflineNotice';
-import { usePullToRefresh } from './pullToRefresh';
 import { KeyboardScroll } from './Scroll';
 import { SectionTitle } from './Section';
 
 const NO_ITEMS = [];
+const NOTHING_TO_READ = { data: {} };
 const renderScroll = (props) => <KeyboardScroll {...props} />;
 const idOf = (item) => item.id;
 const typeOf = (item) => (item.heading ? 'heading' : 'item');
@@ -18,7 +19,16 @@ const typeOf = (item) => (item.heading ? 'heading' : 'item');
  * A screen's list, with its loading, error, empty and offline states. Only the rows near the
  * screen are mounted. `items` defaults to those of `read`, and may hold `{ heading }` rows.
  */
-export function List({ read, items, renderItem, title, header, empty, footer, onRefresh }) {
+export function List({
+  read = NOTHING_TO_READ,
+  items,
+  renderItem,
+  title,
+  header,
+  empty,
+  footer,
+  onRefresh,
+}) {
   const { t } = useTranslation();
   const spacing = useContentSpacing();
   const refreshControl = usePullToRefresh(onRefresh ?? read.reload);

@@ -1,6 +1,6 @@
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useContentSpacing } from './contentSpacing';
-import { usePullToRefresh } from './pullToRefresh';
+import { useContentSpacing } from '../../hooks/useContentSpacing';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
 // Enough to keep a field's error, and the button under it, above the keyboard.
 const ROOM_UNDER_FIELD = 120;

@@ -33,7 +33,7 @@ function Message({ type, message, onRetry }) {
     <View className={`w-11/12 gap-2 rounded-2xl p-2 ${box}`}>
       <View className="flex-row items-center gap-3 pl-2">
         <Icon name={icon} tone={tone} size={26} />
-        <Text role="alert" variant="strong" className="flex-1">
+        <Text role="alert" variant="strong" tone={tone} className="flex-1">
           {message}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={hideToast} {...KEEPS_TOUCH} />

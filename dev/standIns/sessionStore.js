@@ -3,5 +3,4 @@ const KEY = 'standIn.session';
 export const sessionStore = {
   read: async () => JSON.parse(localStorage.getItem(KEY)),
   write: async (session) => localStorage.setItem(KEY, JSON.stringify(session)),
-  clear: async () => localStorage.removeItem(KEY),
 };

@@ -1,6 +1,6 @@
 import { profileSchema, signInSchema } from '../../rules/accounts.js';
 import { z } from '../../rules/zod.js';
-import { parseEdited } from '../editing/routes.js';
+import { parseEdited } from '../editing/edits.js';
 import { orNotFound } from '../http/errors.js';
 import { requireUser, sessionTokenOf } from '../http/guards.js';
 import { startAppleRevocations } from './appleTokens.js';

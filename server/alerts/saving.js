@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { countPhonesByTopic } from '../devices/queries.js';
+import { editConflict } from '../editing/edits.js';
 import { insertRow, updateRow } from '../editing/queries.js';
-import { editConflict } from '../editing/routes.js';
 import { invalid } from '../http/errors.js';
 import { cancelPush } from '../push/deliveries.js';
 import { queuePush } from '../push/queue.js';
@@ -35,19 +35,23 @@ export async function editAlert(sql, stored, fields, now) {
   if (!(await updateRow(sql, 'alerts', stored, values))) throw editConflict();
 }
 
-async function correctAlert(sql, stored, fields, now) {
-  // A late repeat still carries the first expiry, which must not bring back an alert that was ended.
-  const corrected = stored.expiresAt <= now ? { ...fields, expiresAt: stored.expiresAt } : fields;
-  if (isDeepStrictEqual(editableFields(corrected), editableFields(stored))) return;
-  await editAlert(sql, stored, corrected, now);
-}
+const saysTheSame = (stored, fields) =>
+  ['topic', 'title', 'body'].every((name) => stored[name] === fields[name]);
 
-/** Makes the draft's alert. A draft that was sent before edits its alert instead. */
+/**
+ * Makes the draft's alert. A draft that was sent before corrects its alert while that is active.
+ * Once it has ended, a late repeat changes nothing, and a draft written over is a new alert.
+ */
 export function sendDraft(app, draftHash, fields) {
   return app.sql.begin(async (sql) => {
     const stored = await lockDraft(sql, draftHash);
-    if (!stored) return { id: await createAlert(app, sql, fields, draftHash), isNew: true };
-    await correctAlert(sql, stored, fields, app.now());
-    return { id: stored.id, isNew: false };
+    const isActive = stored?.expiresAt > app.now();
+    if (isActive && !isDeepStrictEqual(editableFields(fields), editableFields(stored))) {
+      await editAlert(sql, stored, fields, app.now());
+    }
+    if (isActive || (stored && saysTheSame(stored, fields))) return { id: stored.id, isNew: false };
+
+    if (stored) await updateRow(sql, 'alerts', stored, { draftHash: null });
+    return { id: await createAlert(app, sql, fields, draftHash), isNew: true };
   });
 }

@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { id, optional } from '../../rules/fields.js';
 import { z } from '../../rules/zod.js';
-import { conflict, orNotFound } from '../http/errors.js';
+import { orNotFound } from '../http/errors.js';
 import { byId, idParams } from '../http/params.js';
+import { editBody, editConflict, parseEdited } from './edits.js';
 import { deleteRow, findRow, insertRow, reorderRows, updateRow } from './queries.js';
 
 const newItemBody = z.looseObject({ draftId: optional(id) });
 const orderBody = z.object({ ids: z.array(id).max(1000) });
-export const editBody = z.looseObject({ version: z.int32() });
-
-export const editConflict = () =>
-  conflict('edit_conflict', 'Someone else changed this item since it was read.');
-
-/** A stored row with `changes` over it, checked as a whole so that rules across fields hold. */
-export const parseEdited = (schema, stored, changes) =>
-  schema.parse({ ...JSON.parse(JSON.stringify(stored)), ...changes });
 
 /**
  * Adds the routes with which staff create, read, edit and delete one kind of content.

@@ -1,8 +1,8 @@
 import { optional } from '../../rules/fields.js';
 import { IDEA_STATUSES, ideaAnswerSchema, ideaSchema, isIdeaHandled } from '../../rules/ideas.js';
 import { z } from '../../rules/zod.js';
+import { editConflict, parseEdited } from '../editing/edits.js';
 import { deleteRow } from '../editing/queries.js';
-import { editConflict, parseEdited } from '../editing/routes.js';
 import { conflict, orNotFound } from '../http/errors.js';
 import { requireUser } from '../http/guards.js';
 import { pageQuery } from '../http/paging.js';

@@ -1,3 +1,4 @@
+import { DIRECTORY_TYPES } from '../../rules/directory.js';
 import { village } from '../../rules/village.js';
 
 export async function countWaiting(sql) {
@@ -24,6 +25,8 @@ export async function findMedianHoursToResolve(sql) {
   return hours === null ? null : Number(hours.toFixed(1));
 }
 
+/** A search within one segment is left out: what it missed may well be in another. */
 export const countEmptySearches = (sql) => sql`
-  select query, count(*) from search_logs where result_count = 0
+  select query, count(*) from search_logs
+  where result_count = 0 and section not in ${sql(DIRECTORY_TYPES)}
   group by query order by count desc, max(created_at) desc limit 1000`;

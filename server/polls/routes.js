@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { id, optional } from '../../rules/fields.js';
 import { pollSchema, voteSchema } from '../../rules/polls.js';
-import { addDeleteRoute, editBody } from '../editing/routes.js';
+import { editBody } from '../editing/edits.js';
+import { addDeleteRoute } from '../editing/routes.js';
 import { notFound, orNotFound } from '../http/errors.js';
 import { allowGuest, requireUser } from '../http/guards.js';
 import { byId, idParams } from '../http/params.js';

@@ -1,5 +1,5 @@
+import { lockAccount } from '../accounts/lockAccount.js';
 import { conflict, invalid, orNotFound } from '../http/errors.js';
-import { lockAccount } from '../submissions.js';
 import { voterHash } from './formerVoters.js';
 import { stateOf } from './presentPoll.js';
 import { findPoll } from './queries.js';

@@ -1,4 +1,4 @@
-// For someone who asks the town hall to delete their account, and no longer has the app.
+// For someone who asks the town hall to erase what they cannot erase in the app.
 import { memberSchema } from '../../rules/members.js';
 import { openDatabase } from '../database.js';
 import { describeAccount } from '../members/describeAccount.js';
@@ -6,7 +6,7 @@ import { readSettings } from '../settings.js';
 import { runCommand, StartupError } from '../startup.js';
 import { deleteAccount } from './deleteAccount.js';
 
-const USAGE = 'Usage: npm run account -- find REPORT_NUMBER | delete CODE';
+const USAGE = 'Usage: npm run account -- find REPORT_NUMBER | delete CODE | erase REPORT_NUMBER';
 
 async function findAuthor({ sql }, number) {
   const [author] = await sql`
@@ -22,11 +22,18 @@ async function deleteByCode(services, code) {
   return `${describeAccount(user)} is deleted.`;
 }
 
+async function eraseReport({ sql }, number) {
+  const { count } = await sql`delete from reports where number = ${number}`;
+  if (count === 0) throw new StartupError(`There is no report ${number}.`);
+  return `Report ${number} is erased, with its photos, history and notes.`;
+}
+
 function chooseAction([name, ...words]) {
   const argument = words.join(' ');
   const code = memberSchema.safeParse({ code: argument }).data?.code;
-  if (name === 'find' && /^\d{1,9}$/.test(argument))
-    return (services) => findAuthor(services, argument);
+  const isNumber = /^\d{1,9}$/.test(argument);
+  if (name === 'erase' && isNumber) return (services) => eraseReport(services, argument);
+  if (name === 'find' && isNumber) return (services) => findAuthor(services, argument);
   if (name === 'delete' && code) return (services) => deleteByCode(services, code);
   throw new StartupError(USAGE);
 }

@@ -1,5 +1,5 @@
 import { townHallSchema } from '../../rules/townHall.js';
-import { editBody, editConflict, parseEdited } from '../editing/routes.js';
+import { editBody, editConflict, parseEdited } from '../editing/edits.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
 import { findTownHall, updateTownHall } from './queries.js';
 

@@ -77,10 +77,10 @@ export async function listDuplicates(sql, { id, category, lat, lng, approximate 
     order by distance, number limit ${MAX_DUPLICATES}`;
 }
 
-export async function hasUpdate(sql, reportId, id) {
+export async function findUpdate(sql, reportId, id) {
   const [update] = await sql`
-    select id from report_updates where id = ${id} and report_id = ${reportId}`;
-  return Boolean(update);
+    select status, message from report_updates where id = ${id} and report_id = ${reportId}`;
+  return update;
 }
 
 const notesOf = (sql, reportId) => sql`
@@ -96,6 +96,13 @@ export async function findNote(sql, reportId, id) {
 
 export const insertNote = (sql, values, now) =>
   sql`insert into report_notes ${sql({ ...values, createdAt: now })}`;
+
+export const correctNote = (sql, id, text) =>
+  sql`update report_notes set text = ${text} where id = ${id}`;
+
+/** Gives an update a new id, so that the next one can take its draft's. */
+export const releaseUpdateId = (sql, id) =>
+  sql`update report_updates set id = gen_random_uuid() where id = ${id}`;
 
 export async function deleteNote(sql, reportId, id) {
   const [note] = await sql`

@@ -1,9 +1,10 @@
 import { nextStatuses } from '../../rules/reports.js';
+import { lockAccount } from '../accounts/lockAccount.js';
 import { conflict, orNotFound } from '../http/errors.js';
 import { notifyAuthor } from '../push/personal.js';
 import { recordUpdate } from '../reports/queries.js';
-import { lockAccount, lockRow } from '../submissions.js';
-import { findNote, hasUpdate, insertNote } from './queries.js';
+import { lockRow } from '../submissions.js';
+import { correctNote, findNote, findUpdate, insertNote, releaseUpdateId } from './queries.js';
 
 function withLockedReport({ server: app, user, params }, work) {
   return app.sql.begin(async (sql) => {
@@ -19,11 +20,19 @@ function statusAfter(report, update) {
   throw conflict('bad_transition', `A report cannot go from ${report.status} to ${status}.`);
 }
 
-/** Changes a report's status, replies to its author, or both. An `id` seen before adds nothing. */
+const repeats = (earlier, { status, message }) =>
+  (status ?? earlier.status) === earlier.status && message === earlier.message;
+
+/**
+ * Changes a report's status, replies to its author, or both. A repeat under the same `id` adds
+ * nothing. A correction is a further step, since the author may have read the first.
+ */
 export function addUpdate(request, id, update) {
   const { server: app, user } = request;
   return withLockedReport(request, async (sql, report) => {
-    if (await hasUpdate(sql, report.id, id)) return { isNew: false };
+    const earlier = await findUpdate(sql, report.id, id);
+    if (earlier && repeats(earlier, update)) return { isNew: false };
+    if (earlier) await releaseUpdateId(sql, id);
     const status = statusAfter(report, update);
     const values = { id, reportId: report.id, status, message: update.message, staffId: user.id };
     await recordUpdate(sql, values, app.now());
@@ -32,13 +41,13 @@ export function addUpdate(request, id, update) {
   });
 }
 
-/** Leaves `updatedAt` alone, since the author would see it move. An `id` seen before adds nothing. */
+/** Leaves `updatedAt` alone, since the author would see it move. An `id` seen before is edited. */
 export function addNote(request, id, { text }) {
   const { server: app, user } = request;
   return withLockedReport(request, async (sql, report) => {
     const earlier = await findNote(sql, report.id, id);
-    if (earlier) return { isNew: false, note: earlier };
-    await insertNote(sql, { id, reportId: report.id, text, staffId: user.id }, app.now());
-    return { isNew: true, note: await findNote(sql, report.id, id) };
+    if (earlier) await correctNote(sql, id, text);
+    else await insertNote(sql, { id, reportId: report.id, text, staffId: user.id }, app.now());
+    return { isNew: !earlier, note: await findNote(sql, report.id, id) };
   });
 }

@@ -211,7 +211,13 @@ describe('a report queued offline', () => {
       await untilStored([{ userId: resident.user.id }]);
     });
 
-    test('is neither shown to the next person nor sent as them', async () => {
+    test('is not shown to the next person', async () => {
+      await signInAs(api, phone, 'neighbour');
+
+      expect(await screen.findByText('You have not sent any reports yet')).toBeOnTheScreen();
+    });
+
+    test('is not sent as the next person', async () => {
       await signInAs(api, phone, 'neighbour');
 
       await screen.findByText('You have not sent any reports yet');
@@ -225,14 +231,19 @@ describe('a report queued offline', () => {
   describe('whose photo has gone', () => {
     beforeEach(() => phone.services.photos.files.clear());
 
-    test('stays, with the reason, and blocks no other', async () => {
+    test('stays, with the reason', async () => {
+      phone.network.goOnline();
+
+      expect(await screen.findByText(/A photo is no longer on this phone/)).toBeOnTheScreen();
+    });
+
+    test('blocks no other', async () => {
       await tap('Back');
       await queueReport();
 
       phone.network.goOnline();
 
       await untilStored([{ photos: [] }]);
-      expect(await screen.findByText(/A photo is no longer on this phone/)).toBeOnTheScreen();
     });
 
     test('can be corrected and sent', async () => {

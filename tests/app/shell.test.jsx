@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { colorScheme } from 'react-native-css-interop';
 import { announce } from '../../utils/announce';
+import { showSuccess } from '../../utils/toast';
 import { tap } from './support/gestures';
 import { addNews } from './support/scenes';
 import { setUpApi } from './support/setUpApi';
@@ -45,6 +46,14 @@ test('text turns white when the phone turns dark', async () => {
   act(() => colorScheme.set('dark'));
 
   expect(screen.getByText('Procedures')).toHaveStyle({ color: 'rgba(255, 255, 255, 1)' });
+});
+
+test("a toast's text stands out from its dark ground", async () => {
+  await phone.open('/');
+
+  act(() => showSuccess('Done'));
+
+  expect(screen.getByText('Done')).toHaveStyle({ color: 'rgba(255, 255, 255, 1)' });
 });
 
 test('the tab that was tapped is the selected one', async () => {

@@ -1,7 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { randomUUID } from 'node:crypto';
 import { photos } from '../../phone/photos';
 import { MAX_PHOTO_BYTES } from '../../rules/photos';
 

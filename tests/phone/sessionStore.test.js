@@ -26,11 +26,6 @@ test('the token stays out of plain storage', async () => {
   expect(JSON.stringify(everything)).not.toContain('secret');
 });
 
-test('a cleared session is gone', async () => {
-  await sessionStore.clear();
-  expect(await sessionStore.read()).toBeNull();
-});
-
 test('a session left by an earlier installation is erased', async () => {
   await AsyncStorage.clear();
   expect(await sessionStore.read()).toBeNull();

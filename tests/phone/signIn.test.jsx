@@ -1,7 +1,7 @@
+import { createHash, randomUUID } from 'node:crypto';
 import { render } from '@testing-library/react-native';
 import * as Apple from 'expo-apple-authentication';
 import * as Crypto from 'expo-crypto';
-import { createHash, randomUUID } from 'node:crypto';
 import { GoogleOneTapSignIn as Google, GoogleSignInButton } from 'react-native-nitro-google-signin';
 import { signIn } from '../../phone/signIn';
 import { apple } from '../../phone/signIn/apple';

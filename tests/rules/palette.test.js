@@ -10,6 +10,7 @@ const PAIRS = [
   ]),
   ['white', 'primary'],
   ['white', 'alert'],
+  ['background', 'ink'],
 ];
 
 /** As WCAG 2 defines it. */

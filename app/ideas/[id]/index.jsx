@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IdeaCard } from '../../../components/ideas/IdeaRow';
+import { IdeaCard } from '../../../components/ideas/IdeaCard';
 import { TownHallReply } from '../../../components/reports/TownHallReply';
 import { Button } from '../../../components/ui/Button';
 import { DeleteButton } from '../../../components/ui/DeleteButton';

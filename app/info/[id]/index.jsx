@@ -5,8 +5,8 @@ import { Attachments } from '../../../components/files/Attachments';
 import { DocumentChecklist } from '../../../components/info/DocumentChecklist';
 import { Steps } from '../../../components/info/Steps';
 import { Button } from '../../../components/ui/Button';
+import { Heading } from '../../../components/ui/Heading';
 import { DetailScreen } from '../../../components/ui/Screen';
-import { Heading } from '../../../components/ui/Section';
 import { Tag } from '../../../components/ui/Tag';
 import { useListedItem } from '../../../hooks/useRead';
 

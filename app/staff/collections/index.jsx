@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentList } from '../../../components/staff/ContentList';
 import { KIND_LOOKS } from '../../../components/staff/kinds';
 import { Row } from '../../../components/ui/Row';
-import { dotted } from '../../../utils/lists';
+import { dotted } from '../../../utils/dotted';
 
 export default function StaffCollections() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { EditForm } from '../../../components/form/EditForm';
 import { TextField } from '../../../components/form/TextField';
-import { IdeaCard } from '../../../components/ideas/IdeaRow';
+import { IdeaCard } from '../../../components/ideas/IdeaCard';
 import { AuthorRow } from '../../../components/triage/AuthorRow';
 import { DetailScreen } from '../../../components/ui/Screen';
 import { useReadOnce } from '../../../hooks/useRead';

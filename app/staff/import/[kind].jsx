@@ -73,7 +73,6 @@ export default function Import() {
   return (
     <Screen eyebrow={t(`staff.kinds.${kind}.title`)} title={t('imports.title')}>
       <List
-        read={{ data: {} }}
         items={
           preview &&
           underHeadings(rowsOf(preview), (row) =>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PAGE_LOOKS } from '../../../components/info/PageRow';
 import { OrderedList } from '../../../components/staff/OrderedList';
-import { dotted } from '../../../utils/lists';
+import { dotted } from '../../../utils/dotted';
 
 export default function StaffPages() {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { CopyWeek } from '../../../components/canteen/CopyWeek';
 import { MenuCard } from '../../../components/canteen/MenuCard';
-import { SchoolPicker, WeekPicker } from '../../../components/canteen/WeekPicker';
+import { SchoolPicker } from '../../../components/canteen/SchoolPicker';
+import { WeekPicker } from '../../../components/canteen/WeekPicker';
 import { AddButtons } from '../../../components/staff/ContentList';
 import { StaffScreen } from '../../../components/staff/StaffScreen';
 import { Loaded } from '../../../components/ui/Loaded';

@@ -14,7 +14,7 @@ import { withQuery } from '../../../utils/paths';
 
 export default function ReportInbox() {
   const { t } = useTranslation();
-  const { status = 'open' } = useLocalSearchParams();
+  const status = useLocalSearchParams().status === 'new' ? 'new' : 'open';
   const [filters, setFilters] = useState({ status, category: null });
   const [number, setNumber] = useState('');
 

@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { STATUS_TONES } from '../../../components/reports/looks';
-import { useContentSpacing } from '../../../components/ui/contentSpacing';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../context/ServicesContext';
 import { useColours } from '../../../hooks/useColours';
+import { useContentSpacing } from '../../../hooks/useContentSpacing';
 import { useRead } from '../../../hooks/useRead';
 import { village } from '../../../rules/village';
-import { dotted } from '../../../utils/lists';
+import { dotted } from '../../../utils/dotted';
 import { withQuery } from '../../../utils/paths';
 
 export default function ReportMap() {

@@ -27,6 +27,14 @@ describe('npm run account', () => {
     assert.equal((await resident.get('/me')).status, 401);
   });
 
+  test('erase removes a report for good', async () => {
+    const { number } = await createReport(await api.signIn('resident'));
+
+    await run('erase', number);
+
+    assert.equal((await api.sql`select from reports`).length, 0);
+  });
+
   test('an unknown code is refused', async () => {
     assert.match((await run('delete', '00000000')).stderr, /No account has the code/);
   });

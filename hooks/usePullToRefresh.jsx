@@ -1,6 +1,6 @@
 import { RefreshControl } from 'react-native';
-import { useAction } from '../../hooks/useAction';
-import { useColours } from '../../hooks/useColours';
+import { useAction } from './useAction';
+import { useColours } from './useColours';
 
 /** The `refreshControl` of a scrolling screen, or nothing when there is nothing to `reload`. */
 export function usePullToRefresh(reload) {
