@@ -58,6 +58,7 @@ export const IMPORT_PROBLEMS = [
   'month_first_dates', // `value` has its month first: save dates as day/month/year
   'nothing_to_import', // every row was skipped, or there is none
   'other_sheet', // the workbook's sheet `value` was not read: save it as a file of its own
+  'allergens_kept', // the menu `value` gets new dishes from a file with no allergens: check them
   'day_not_in_file', // the stored collection day `value` is not in the file: cancel it by hand if it is off
   // About one row, which is left out.
   'missing_value', // `field` is empty

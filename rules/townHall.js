@@ -7,3 +7,6 @@ export const townHallSchema = z.object({
   address: optional(text(1, 300)),
   hours: optional(text(1, 500)),
 });
+
+export const isBlankCard = ({ phone, email, address, hours }) =>
+  !phone && !email && !address && !hours;

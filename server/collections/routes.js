@@ -1,4 +1,4 @@
-import { actualDays, collectionSchema } from '../../rules/collections.js';
+import { actualDays, collectionSchema, isScheduled } from '../../rules/collections.js';
 import { addDays } from '../../rules/days.js';
 import { addEditingRoutes } from '../editing/routes.js';
 import { sharedAnswer } from '../http/sharedAnswer.js';
@@ -6,6 +6,8 @@ import { villageDay } from '../villageTime.js';
 import { listCollections, toCollectionRow } from './queries.js';
 
 const DAYS_AHEAD = 365;
+
+const byDate = (a, b) => a.date.localeCompare(b.date);
 
 /** Two rules that give one collection on the same day give it once. */
 function comingCollections(collections, today) {
@@ -16,17 +18,34 @@ function comingCollections(collections, today) {
       items.set(JSON.stringify([date, label, area]), { date, label, area, movedFrom });
     }
   }
-  return [...items.values()].sort((a, b) => a.date.localeCompare(b.date));
+  return [...items.values()].sort(byDate);
 }
+
+/** The usual days on which nobody will come, because they are cancelled or moved. */
+const calledOffDays = (collections, today) =>
+  collections
+    .flatMap((collection) =>
+      collection.changes
+        .filter(
+          ({ date, movedTo }) => date >= today && movedTo !== date && isScheduled(collection, date),
+        )
+        .map(({ date }) => ({ date, label: collection.label, area: collection.area })),
+    )
+    .sort(byDate);
 
 export async function collectionRoutes(app) {
   const { sql, now } = app;
 
   app.get(
     '/collections',
-    sharedAnswer(app, 'collections', async () => ({
-      items: comingCollections(await listCollections(sql), villageDay(now())),
-    })),
+    sharedAnswer(app, 'collections', async () => {
+      const collections = await listCollections(sql);
+      const today = villageDay(now());
+      return {
+        items: comingCollections(collections, today),
+        calledOff: calledOffDays(collections, today),
+      };
+    }),
   );
 
   app.get('/staff/collections', async () => ({ items: await listCollections(sql) }));

@@ -27,14 +27,13 @@ import {
 const editById = { schema: { params: idParams, body: z.looseObject({}) } };
 const inboxQuery = pageQuery.extend({ status: optional(z.enum(IDEA_STATUSES)) });
 
-function presentIdea({ id, draftId, title, text, theme, status, staffReply, createdAt }) {
-  return { id, draftId, title, text, theme, status, staffReply, createdAt };
+function presentIdea({ id, userId, draftId, title, text, theme, status, staffReply, createdAt }) {
+  return { id, userId, draftId, title, text, theme, status, staffReply, createdAt };
 }
 
 const presentToStaff = (row) => ({
   ...presentIdea(row),
   version: row.version,
-  userId: row.userId,
   author: row.author,
 });
 

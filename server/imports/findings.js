@@ -11,6 +11,7 @@ const MESSAGES = {
   nothing_to_import: () => 'The file has no rows, or only closed, past or cancelled ones.',
   other_sheet: ({ value }) => `The sheet "${value}" was not read. Save it as a file of its own.`,
   day_not_in_file: ({ value }) => `${value} is stored but not in the file. Cancel it if it is off.`,
+  allergens_kept: ({ value }) => `${value} has new dishes but keeps its allergens. Check them.`,
   missing_value: ({ field }) => `The ${field} is empty.`,
   too_long: ({ field }) => `The ${field} is too long.`,
   bad_value: ({ field, value }) => `The ${field} cannot be "${value}".`,

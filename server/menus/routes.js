@@ -1,6 +1,7 @@
 import { addDays, mondayOf } from '../../rules/days.js';
 import { day, optional } from '../../rules/fields.js';
 import { copyWeekSchema, menuSchema, schoolName } from '../../rules/menus.js';
+import { fold } from '../../rules/search.js';
 import { z } from '../../rules/zod.js';
 import { forResidents } from '../editing/forResidents.js';
 import { addEditingRoutes } from '../editing/routes.js';
@@ -42,5 +43,19 @@ export async function menuRoutes(app) {
     return counts;
   });
 
-  addEditingRoutes(app, { kind: 'menus', table: 'menus', schema: menuSchema });
+  /** "jean moulin" must not become a second school beside "Jean Moulin". */
+  async function withKnownSpelling(menu) {
+    const schools = await listSchoolsSince(sql, firstRecentDay());
+    return {
+      ...menu,
+      school: schools.find((known) => fold(known) === fold(menu.school)) ?? menu.school,
+    };
+  }
+
+  addEditingRoutes(app, {
+    kind: 'menus',
+    table: 'menus',
+    schema: menuSchema,
+    toRow: withKnownSpelling,
+  });
 }

@@ -32,10 +32,10 @@ export async function pageRoutes(app) {
   await app.register(helmet, { contentSecurityPolicy, strictTransportSecurity: false });
 
   function addPage(url, describe, find) {
-    const schema = url.includes(':id') ? { querystring, params: idParams } : { querystring };
-    app.get(url, { schema }, async ({ params, query: { language } }, reply) => {
+    app.get(url, { schema: { querystring } }, async ({ params, query: { language } }, reply) => {
       const reader = { t: textsIn(language), language, publicUrl: settings.publicUrl };
-      const subject = await find(params);
+      const isCutShort = 'id' in params && !idParams.safeParse(params).success;
+      const subject = !isCutShort && (await find(params));
       reply.code(subject ? 200 : 404).type('text/html; charset=utf-8');
       return layout(reader, subject ? describe(reader, subject) : gonePage(reader));
     });

@@ -1,5 +1,6 @@
 :root {
   color-scheme: light dark;
+  background: Canvas;
   --accent: #2563eb;
   --muted: #475569;
 }

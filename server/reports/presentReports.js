@@ -10,6 +10,7 @@ const presentUpdate = ({ id, status, message, createdAt }) => ({ id, status, mes
 const present = (row, photos, updates) => ({
   id: row.id,
   number: row.number,
+  userId: row.userId,
   draftId: row.draftId,
   category: row.category,
   description: row.description,

@@ -4,9 +4,9 @@ import { listDuplicates, listNotes } from './queries.js';
 /** What authors see of these reports, and who sent each. */
 export async function presentInbox(sql, rows) {
   const reports = await presentReports(sql, rows);
-  return rows.map(({ userId, author, phonedIn }, index) => ({
+  return rows.map(({ author, phonedIn }, index) => ({
     ...reports[index],
-    userId,
+
     author,
     phonedIn,
   }));

@@ -2,9 +2,21 @@ import { directoryEntrySchema } from '../../../rules/directory.js';
 import { eventSchema } from '../../../rules/events.js';
 import { menuSchema } from '../../../rules/menus.js';
 import { toEventRow } from '../../events/toEventRow.js';
+import { problem } from '../findings.js';
 import { collectionStore } from './collectionStore.js';
 import { matchEntries, matchEvents, matchMenus } from './matching.js';
 import { rowStore } from './rowStore.js';
+
+/** A file with no allergens leaves the stored ones, which were those of other dishes. */
+function staleAllergens({ item, stored }) {
+  if (item.allergens || !stored?.allergens.length) return [];
+  const hasNewDish = ['starter', 'main', 'dessert'].some(
+    (course) => course in item && item[course] !== stored[course],
+  );
+  return hasNewDish
+    ? [problem(null, 'allergens_kept', { value: `${item.school}, ${item.date}` })]
+    : [];
+}
 
 /** Each kind's `preview(sql, entries)` and `confirm(sql, items)`. */
 export const STORES = {
@@ -14,6 +26,7 @@ export const STORES = {
     schema: menuSchema,
     match: matchMenus,
     blank: { allergens: [] },
+    doubtsAbout: staleAllergens,
   }),
   directory: rowStore({
     kind: 'directory',

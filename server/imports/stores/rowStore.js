@@ -8,8 +8,17 @@ import { lockForImport, saveRows } from './queries.js';
  *
  * - `match(sql, items)` pairs each item with the stored row that it replaces.
  * - `blank` is what a new row holds where its item says nothing, if not null.
+ * - `doubtsAbout({ item, stored })` gives the problems that the clerk should check first.
  */
-export function rowStore({ kind, table, schema, match, blank = {}, toRow = (fields) => fields }) {
+export function rowStore({
+  kind,
+  table,
+  schema,
+  match,
+  blank = {},
+  toRow = (fields) => fields,
+  doubtsAbout = () => [],
+}) {
   const fieldNames = Object.keys(schema.shape);
 
   function rowOf({ item, stored }) {
@@ -27,7 +36,7 @@ export function rowStore({ kind, table, schema, match, blank = {}, toRow = (fiel
       const kept = entries[index].assumed.map((field) => [field, stored?.[field] ?? item[field]]);
       return { ...item, ...Object.fromEntries(kept), action: stored ? 'update' : 'add' };
     });
-    return { items, problems: [] };
+    return { items, problems: matches.flatMap(doubtsAbout) };
   }
 
   async function confirm(sql, sentItems) {

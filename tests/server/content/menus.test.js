@@ -54,6 +54,12 @@ describe('menus', () => {
     assert.deepEqual(body.error.fields, { date: 'weekend' });
   });
 
+  test('a school typed in another case is the same school', async () => {
+    await addMenu();
+
+    assert.equal((await addMenu({ school: 'tilleuls', date: FRIDAY })).school, 'Tilleuls');
+  });
+
   test('a week that is not a date is refused', async () => {
     const { body } = await api.guest.get('/menus?week=2027-02-30');
 

@@ -55,6 +55,10 @@ describe('pages', () => {
     );
   });
 
+  test('a link that was cut short opens a page that says so', async () => {
+    assert.match(await pageAt('/pages/news/12?language=en'), /<h1>This is no longer available/);
+  });
+
   test('a draft has no page', async () => {
     const { id } = await addNews({ status: 'draft' });
 

@@ -174,6 +174,17 @@ describe('import menus', () => {
     assert.deepEqual([starter, main, allergens], ['Radis', 'Lieu', ['fish', 'milk']]);
   });
 
+  test('new dishes that keep the old allergens are pointed out', async () => {
+    await menus.run(byDay(monday), school);
+
+    const { problems } = await menus.preview(textFile('Date;Plat', '2027-03-01;Lieu'), school);
+
+    assert.deepEqual(
+      problems.map(({ code }) => code),
+      ['allergens_kept'],
+    );
+  });
+
   test('an empty cell clears the stored value', async () => {
     await menus.run(byDay(monday), school);
 

@@ -73,6 +73,12 @@ describe('overview', () => {
     assert.deepEqual([reach.general, reach.weather], [1, 0]);
   });
 
+  test('a search within one segment of the directory is not counted as missed', async () => {
+    await api.guest.create('/searches', { query: 'pharmacie', section: 'shop', resultCount: 0 });
+
+    assert.deepEqual((await overview()).missedSearches, []);
+  });
+
   test('searches that found nothing are counted whatever their case and accents', async () => {
     const search = (query, resultCount) =>
       api.guest.create('/searches', { query, section: 'all', resultCount });

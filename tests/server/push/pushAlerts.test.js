@@ -112,6 +112,19 @@ describe('push alerts', () => {
     assert.equal(service.pushes.length, 1);
   });
 
+  test("an ended alert's draft that is written over makes a new alert", async () => {
+    const { id } = await staff.create('/staff/alerts', alertDraft({ draftId: 'kept' }));
+    await staff.post(`/staff/alerts/${id}/end`);
+
+    await staff.create('/staff/alerts', alertDraft({ draftId: 'kept', title: 'Flood' }));
+
+    const { items } = (await api.guest.get('/alerts/active')).body;
+    assert.deepEqual(
+      items.map(({ title }) => title),
+      ['Flood'],
+    );
+  });
+
   test('an alert ended mid-send goes no further than the thousand in flight', async () => {
     await addPhones(api.sql, 'ios', 1300);
     const release = holdPushes(service);
