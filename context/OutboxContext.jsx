@@ -51,6 +51,7 @@ export function OutboxProvider({ children }) {
 
   const value = {
     items,
+    needsSignIn: !sender.ownerId && everyItem.length > 0,
     unreadableCount: outbox.unreadableCount,
     submit: (content, draft) => outbox.submit(sender, content, { draft, isOnline }),
     sendNow: () => outbox.sendDue(sender, { eagerly: true }),

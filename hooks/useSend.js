@@ -1,10 +1,10 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../context/OutboxContext';
-import { useSession } from '../context/SessionContext';
 import { isRefusal } from '../utils/api';
 import { errorMessage } from '../utils/messages';
 import { showError, showInfo, showSuccess } from '../utils/toast';
+import { useSignInFirst } from './useSignInFirst';
 
 /**
  * Hands a form's report or idea to the outbox, then calls `onHandedOver`. A guest is taken to
@@ -13,7 +13,7 @@ import { showError, showInfo, showSuccess } from '../utils/toast';
 export function useSend({ kind, draft, queuedId, onHandedOver }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useSession();
+  const { maySend, isBack } = useSignInFirst();
   const outbox = useOutbox();
   const draftId = queuedId ?? draft.id;
 
@@ -25,7 +25,7 @@ export function useSend({ kind, draft, queuedId, onHandedOver }) {
   }
 
   async function send(values) {
-    if (!user) return router.navigate('/screens/sign-in');
+    if (!maySend()) return;
 
     const outcome = await outbox.submit({ kind, draftId, values }, draft).catch(tellIfAway);
     if (outcome === 'discarded') return;
@@ -38,5 +38,5 @@ export function useSend({ kind, draft, queuedId, onHandedOver }) {
   }
 
   const progress = outbox.items.find((item) => item.draftId === draftId)?.progress ?? null;
-  return { send, progress };
+  return { send, progress, isBackFromSignIn: isBack };
 }

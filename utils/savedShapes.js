@@ -5,12 +5,13 @@ const strings = z.array(string);
 const day = z.iso.date();
 const instant = z.iso.datetime();
 const listOf = (fields) => z.object({ items: z.array(z.object(fields)) });
+const collections = z.array(z.object({ date: day, label: string }));
 const attachments = z.array(z.object({ name: string, url: string }));
 
 // The only answers that reach the phone's disk, each with the fields that its screens rely on.
 const SHAPES = {
   '/alerts/active': listOf({ id: string, title: string, sentAt: instant, expiresAt: instant }),
-  '/collections': listOf({ date: day, label: string }),
+  '/collections': z.object({ items: collections, calledOff: collections }),
   '/directory': listOf({ id: string, type: string, name: string }),
   '/emergency': listOf({ id: string, label: string, number: string }),
   '/events': listOf({ id: string, title: string, startsAt: instant, upcomingUntil: instant }),

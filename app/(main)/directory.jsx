@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/directory/EntryRow';
 import { NothingFound } from '../../components/search/NothingFound';
+import { Button } from '../../components/ui/Button';
 import { Chips } from '../../components/ui/Chips';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
@@ -38,7 +39,9 @@ export default function Directory() {
       }
       empty={
         results ? (
-          <NothingFound />
+          <NothingFound>
+            {type && <Button label={t('directory.searchAll')} onPress={() => setType(null)} />}
+          </NothingFound>
         ) : (
           <EmptyState
             icon="storefront-outline"

@@ -33,6 +33,7 @@ export default function More() {
         />
         <CanteenRow />
         <CollectionsRow />
+        <Row href="/screens/town-hall" icon="business-outline" title={t('townHall.yours')} />
       </Section>
       <Section title={t('more.takePart')}>
         <PollsRow />

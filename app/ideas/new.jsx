@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NotSentYet } from '../../components/account/NotSentYet';
 import { Form } from '../../components/form/Form';
 import { RestoredNotice } from '../../components/form/RestoredNotice';
 import { IdeaFields } from '../../components/ideas/IdeaFields';
@@ -17,7 +18,11 @@ export default function NewIdea() {
   const { t } = useTranslation();
   const { form, draft } = useDraftForm({ name: 'idea', schema: ideaSchema, defaultValues: BLANK });
   const finish = useLeaveGuard({ form, draft });
-  const { send } = useSend({ kind: 'ideas', draft, onHandedOver: () => finish('/ideas') });
+  const { send, isBackFromSignIn } = useSend({
+    kind: 'ideas',
+    draft,
+    onHandedOver: () => finish('/ideas'),
+  });
 
   return (
     <Screen eyebrow={t('more.takePart')} title={t('ideas.new')}>
@@ -32,6 +37,7 @@ export default function NewIdea() {
         >
           <IdeaFields />
           <WillWaitNotice />
+          {isBackFromSignIn && <NotSentYet button={t('common.send')} />}
         </Form>
       </Scroll>
     </Screen>

@@ -9,6 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { useContent } from '../../context/ContentContext';
 import { useNow } from '../../hooks/useNow';
 import { useListedItem } from '../../hooks/useRead';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { isOpen, pollTiming } from '../../utils/pollTiming';
 
 export default function Poll() {
@@ -19,6 +20,7 @@ export default function Poll() {
   const read = useListedItem('/polls', id, `/polls/${id}`);
   // Held here, because signing in reads the poll again and the ballot is redrawn from nothing.
   const [chosen, setChosen] = useState([]);
+  const signInFirst = useSignInFirst();
 
   const awaitsResults = read.data && !read.data.results && !isOpen(read.data, now);
   useEffect(() => {
@@ -32,7 +34,7 @@ export default function Poll() {
           <Heading>{poll.question}</Heading>
           <Text tone="muted">{pollTiming(poll, now)}</Text>
           {isOpen(poll, now) && !poll.hasVoted && (
-            <Ballot poll={poll} chosen={chosen} onChoose={setChosen} />
+            <Ballot poll={poll} chosen={chosen} onChoose={setChosen} signInFirst={signInFirst} />
           )}
           {poll.results && <PollResults poll={poll} />}
         </>

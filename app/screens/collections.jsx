@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { CalledOff } from '../../components/collections/CalledOff';
 import { CollectionDayRow } from '../../components/collections/CollectionDayRow';
 import { ReminderSwitch } from '../../components/collections/ReminderSwitch';
 import { Chips } from '../../components/ui/Chips';
@@ -29,6 +30,7 @@ export default function Collections() {
                 onChange={setArea}
               />
             )}
+            <CalledOff daysAhead={14} />
             <ReminderSwitch value={isReminded} onChange={setReminded} />
           </>
         }

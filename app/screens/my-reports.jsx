@@ -14,11 +14,11 @@ export default function MyReports() {
   const { t } = useTranslation();
   const { user } = useSession();
   const { hasNewReply } = useNewReplies();
-  const hasUnsent = useOutbox().items.length > 0;
+  const { items: unsent, needsSignIn } = useOutbox();
   const read = useRead(user && '/me/reports');
   return (
     <Screen eyebrow={t('more.takePart')} title={t('reports.mine')}>
-      <SignedIn reason={t('reports.signInReason')}>
+      <SignedIn reason={needsSignIn ? t('outbox.needsSignIn') : t('reports.signInReason')}>
         <List
           read={read}
           renderItem={(report) => (
@@ -30,7 +30,7 @@ export default function MyReports() {
           )}
           header={<UnsentItems />}
           empty={
-            !hasUnsent && (
+            unsent.length === 0 && (
               <EmptyState
                 icon="megaphone-outline"
                 title={t('reports.empty')}

@@ -4,6 +4,8 @@ import { useCall } from '../../hooks/useCall';
 import { linkify } from '../../utils/linkify';
 import { Text } from '../ui/Text';
 
+const onOneLine = (number) => number.replaceAll(' ', '\u00a0');
+
 /** A text that someone wrote, in which phone numbers and links can be tapped. */
 export function BodyText({ children, className }) {
   const call = useCall();
@@ -21,7 +23,7 @@ export function BodyText({ children, className }) {
             className="underline"
             onPress={() => (url ? open(url) : call(phone))}
           >
-            {text}
+            {phone ? onOneLine(text) : text}
           </Text>
         ) : (
           text

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../hooks/useRead';
+import { isBlankCard } from '../../rules/townHall';
 import { Section } from '../ui/Section';
 import { ContactRows } from './ContactRows';
 
 export function TownHallCard() {
   const { t } = useTranslation();
-  const { phone, email, address, hours } = useRead('/town-hall').data ?? {};
-  if (!phone && !email && !address && !hours) return null;
+  const card = useRead('/town-hall').data;
+  if (!card || isBlankCard(card)) return null;
   return (
     <Section title={t('townHall.yours')}>
-      <ContactRows phone={phone} email={email} address={address} hours={hours} />
+      <ContactRows {...card} />
     </Section>
   );
 }

@@ -10,7 +10,8 @@ import { RestoredNotice } from './RestoredNotice';
 
 /**
  * A form that saves to `path` and closes its screen. It patches, unless given another `save`,
- * which can give false to stay open. `renderActions(close)` draws any buttons under it.
+ * which can give false to stay open, or a `savedMessage` of its own.
+ * `renderActions(close)` draws any buttons under it.
  */
 export function EditForm({
   path,
@@ -19,7 +20,6 @@ export function EditForm({
   values,
   save,
   submitLabel,
-  savedMessage,
   progress,
   renderActions,
   children,
@@ -31,9 +31,9 @@ export function EditForm({
   const close = useLeaveGuard({ form, draft });
 
   async function submit(checked) {
-    const outcome = await (save ? save(checked, form, draft.id) : api.patch(path, checked));
+    const outcome = await (save ? save(checked, form, draft) : api.patch(path, checked));
     if (outcome === false) return;
-    showSuccess(savedMessage ?? t('common.saved'));
+    showSuccess(outcome?.savedMessage ?? t('common.saved'));
     close();
     refresh(subjectOf(path));
   }

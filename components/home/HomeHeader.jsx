@@ -3,7 +3,9 @@ import { useEvents } from '../../hooks/useEvents';
 import { usePreference } from '../../hooks/usePreference';
 import { AlertBanners } from '../alerts/AlertBanners';
 import { PushInvitation } from '../alerts/PushInvitation';
+import { CalledOff } from '../collections/CalledOff';
 import { EventRow } from '../events/EventRow';
+import { SignInToSend } from '../outbox/SignInToSend';
 import { Section, SectionTitle } from '../ui/Section';
 import { NearCollection } from './NearCollection';
 
@@ -16,6 +18,8 @@ export function HomeHeader() {
   return (
     <>
       <AlertBanners />
+      <SignInToSend />
+      <CalledOff daysAhead={1} />
       <NearCollection />
       {events.length > 0 && (
         <Section title={t('home.comingUp')}>

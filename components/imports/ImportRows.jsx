@@ -6,7 +6,7 @@ import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
-const ENDING_IN_A_DAY = ['day_not_in_file', 'weekend'];
+const ENDING_IN_A_DAY = ['allergens_kept', 'day_not_in_file', 'weekend'];
 
 export function useProblemMessage() {
   const { t } = useTranslation();

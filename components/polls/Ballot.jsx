@@ -1,26 +1,30 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContent } from '../../context/ContentContext';
-import { useApi, useSession } from '../../context/SessionContext';
+import { useApi } from '../../context/SessionContext';
 import { toggled } from '../../utils/lists';
 import { showSuccess } from '../../utils/toast';
+import { NotSentYet } from '../account/NotSentYet';
 import { ActionButton } from '../ui/Button';
 import { CheckRow } from '../ui/CheckRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-export function Ballot({ poll: { id, question, options, multiple }, chosen, onChoose }) {
+export function Ballot({
+  poll: { id, question, options, multiple },
+  chosen,
+  onChoose,
+  signInFirst,
+}) {
   const { t } = useTranslation();
   const api = useApi();
-  const { user } = useSession();
   const { refresh } = useContent();
   const optionIds = options
     .map((option) => option.id)
     .filter((optionId) => chosen.includes(optionId));
 
   async function vote() {
-    if (!user) return router.navigate('/screens/sign-in');
+    if (!signInFirst.maySend()) return;
     // Read again whatever the answer: a refused repeat then shows the stored choice.
     await api.post(`/polls/${id}/votes`, { optionIds }).finally(() => refresh('polls'));
     showSuccess(t('polls.thanks'));
@@ -41,6 +45,7 @@ export function Ballot({ poll: { id, question, options, multiple }, chosen, onCh
           ))}
         </View>
       </Section>
+      {signInFirst.isBack && <NotSentYet button={t('polls.vote')} />}
       <ActionButton label={t('polls.vote')} disabled={optionIds.length === 0} action={vote} />
       <Text variant="small" tone="muted">
         {t('polls.voteHint')}

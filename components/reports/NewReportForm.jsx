@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSend } from '../../hooks/useSend';
+import { NotSentYet } from '../account/NotSentYet';
 import { Form } from '../form/Form';
 import { RestoredNotice } from '../form/RestoredNotice';
 import { WillWaitNotice } from '../outbox/WillWaitNotice';
@@ -9,7 +10,7 @@ import { ReportFields } from './ReportFields';
 
 export function NewReportForm({ form, draft, onHandedOver }) {
   const { t } = useTranslation();
-  const { send, progress } = useSend({ kind: 'reports', draft, onHandedOver });
+  const { send, progress, isBackFromSignIn } = useSend({ kind: 'reports', draft, onHandedOver });
   return (
     <>
       <RestoredNotice draft={draft} />
@@ -21,14 +22,18 @@ export function NewReportForm({ form, draft, onHandedOver }) {
         submitIcon="paper-plane-outline"
       >
         <ReportFields key={draft.id} />
-        <Notice icon="moon-outline" message={t('reports.notWatchedAtNight')}>
-          <Button
-            variant="danger"
-            icon="call"
-            label={t('emergency.title')}
-            href="/screens/emergency"
-          />
-        </Notice>
+        {isBackFromSignIn ? (
+          <NotSentYet button={t('common.send')} />
+        ) : (
+          <Notice icon="moon-outline" message={t('reports.notWatchedAtNight')}>
+            <Button
+              variant="danger"
+              icon="call"
+              label={t('emergency.title')}
+              href="/screens/emergency"
+            />
+          </Notice>
+        )}
         <WillWaitNotice />
       </Form>
     </>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../context/SessionContext';
 import { useReadOnce } from '../../hooks/useRead';
+import { useSaveNew } from '../../hooks/useSaveNew';
 import { useSaveVersion } from '../../hooks/useSaveVersion';
 import { withQuery } from '../../utils/paths';
 import { EditForm } from '../form/EditForm';
@@ -33,7 +33,7 @@ export function Editor({
   children,
 }) {
   const { t } = useTranslation();
-  const api = useApi();
+  const saveNew = useSaveNew(`/staff/${kind}`);
   const { id, ...query } = useLocalSearchParams();
   const isNew = id === 'new';
   const path = `/staff/${kind}/${id}`;
@@ -41,9 +41,10 @@ export function Editor({
   const source = useReadOnce(sourceId ? `/staff/${kind}/${sourceId}` : null);
   const saveVersion = useSaveVersion(path);
 
-  async function create(values, form, draftId) {
+  async function create(values, form, draft) {
     if (confirmNew && !(await confirmNew(values))) return false;
-    return api.post(`/staff/${kind}`, { ...values, draftId });
+    const { status } = await saveNew(values, draft);
+    return { savedMessage: createdMessage?.({ isRepeat: status === 200 }) };
   }
 
   const item = source.data;
@@ -79,7 +80,6 @@ export function Editor({
             }
             save={isNew ? create : saveVersion}
             submitLabel={isNew ? createLabel : undefined}
-            savedMessage={isNew ? createdMessage : undefined}
             renderActions={isNew ? undefined : actions}
           >
             {children}

@@ -58,6 +58,7 @@ export function Reordering({ kind, items, describe, onDone }) {
   return (
     <StaffScreen kind={kind}>
       <List
+        items={arranged}
         renderItem={renderItem}
         header={
           <>

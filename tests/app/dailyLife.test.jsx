@@ -154,6 +154,15 @@ describe('bin collections', () => {
       ]);
     });
 
+    test('a cancelled day is said to be off', async () => {
+      await api.staff.patch(`/staff/collections/${collection.id}`, {
+        version: collection.version,
+        changes: [{ date: '2030-03-12', movedTo: null }],
+      });
+
+      expect(await screen.findByText(/^Tuesday 12 March: no collection/)).toBeOnTheScreen();
+    });
+
     test('turning the switch off cancels them', async () => {
       await setSwitch('Remind me', false);
 

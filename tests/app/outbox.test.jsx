@@ -205,6 +205,12 @@ describe('a report queued offline', () => {
       await tap('Sign in');
     });
 
+    test('is pointed out on Home', async () => {
+      await phone.open('/');
+
+      expect(await screen.findByText(/Sign in again to send it/)).toBeOnTheScreen();
+    });
+
     test('goes once its author has signed in again', async () => {
       await signInAs(api, phone, 'resident');
 

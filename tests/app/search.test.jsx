@@ -26,6 +26,14 @@ test('"ecole" finds "École" in pages, events, news and the directory', async ()
   await waitFor(() => expect(screen.getAllByText(/^École/).length).toBe(4));
 });
 
+test('"fire" finds the number of the fire brigade', async () => {
+  await phone.open('/screens/search');
+
+  await type('Search the village', 'fire');
+
+  expect(await screen.findByRole('button', { name: 'Call Fire brigade, 18' })).toBeOnTheScreen();
+});
+
 test('procedures are found by their theme', async () => {
   await addPage(api, { theme: 'Identity', title: 'Renew a passport' });
   await addPage(api, { theme: 'Planning', title: 'Build a shed' });

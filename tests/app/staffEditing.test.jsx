@@ -213,3 +213,20 @@ describe('the staff role', () => {
     expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
   });
 });
+
+test('a restored draft that was saved after all can be kept beside what is written over it', async () => {
+  await phone.open('/staff/news/new');
+  await type('Title', 'First');
+  await type('Text', 'On Sunday.');
+  phone.network.spoil(/POST \/staff\/news/, FAULTS.lostAnswer);
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Try again' });
+  phone.network.mend();
+  await phone.open('/staff/news/new');
+  await type('Title', 'Second');
+  await tap('Save');
+
+  await save('Keep both');
+
+  expect(await itemsAt(api, '/news')).toMatchObject([{ title: 'Second' }, { title: 'First' }]);
+});

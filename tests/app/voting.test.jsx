@@ -31,6 +31,16 @@ test('a guest who votes signs in and comes back to their choice', async () => {
   expect(await screen.findByRole('radio', { name: 'Sunday' })).toBeChecked();
 });
 
+test('a guest who comes back from signing in is told that the vote is not sent yet', async () => {
+  await phone.open(`/polls/${(await addPoll(api)).id}`);
+  await choose('Sunday');
+  await tap('Vote');
+
+  await signInAs(api, phone, 'resident');
+
+  expect(await screen.findByText(/nothing is sent yet/)).toBeOnTheScreen();
+});
+
 test('a multiple-choice poll counts each answer that I tick', async () => {
   await phone.signIn('resident');
   await phone.open(`/polls/${(await addPoll(api, { multiple: true })).id}`);

@@ -42,7 +42,7 @@ export default function AlertComposer() {
       blank={BLANK}
       confirmNew={confirmSending}
       createLabel={t('alerts.send')}
-      createdMessage={t('alerts.sent')}
+      createdMessage={({ isRepeat }) => (isRepeat ? t('alerts.sentBefore') : t('alerts.sent'))}
       renderActions={({ expiresAt }, close) =>
         expiresAt > now && (
           <EndNowButton path={`${path}/end`} texts="alerts.endNow" onEnded={close} />

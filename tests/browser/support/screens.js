@@ -28,6 +28,7 @@ const READ_BY_ALL = [
   '/screens/procedures',
   '/screens/search',
   '/screens/sign-in',
+  '/screens/town-hall',
 ];
 
 const FOR_RESIDENTS = [
