@@ -4,7 +4,7 @@ import { useContent } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import { MAX_IMPORT_BYTES } from '../rules/imports';
-import { isRefusal } from '../utils/api';
+import { isRefusalToShow } from '../utils/api';
 import { withQuery } from '../utils/paths';
 import { showSuccess } from '../utils/toast';
 import { useAction } from './useAction';
@@ -29,7 +29,7 @@ export function useImport(kind) {
     const outcome = await upload(path, { file: picked.part }).then(
       (answer) => ({ preview: answer }),
       (error) => {
-        if (!isRefusal(error) || error.code === 'unauthorized') throw error;
+        if (!isRefusalToShow(error)) throw error;
         return { refusal: error };
       },
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../context/OutboxContext';
-import { isRefusal } from '../utils/api';
+import { isRefusalToShow } from '../utils/api';
 import { errorMessage } from '../utils/messages';
 import { showError, showInfo, showSuccess } from '../utils/toast';
 import { useSignInFirst } from './useSignInFirst';
@@ -19,7 +19,7 @@ export function useSend({ kind, draft, queuedId, onHandedOver }) {
 
   // The form shows a refusal, but its author may have gone elsewhere during a slow upload.
   function tellIfAway(error) {
-    const isUnseen = isRefusal(error) && error.code !== 'unauthorized' && !navigation.isFocused();
+    const isUnseen = isRefusalToShow(error) && !navigation.isFocused();
     if (isUnseen) showError(`${t('outbox.notSent')}. ${errorMessage(error.code)}`);
     throw error;
   }

@@ -2,6 +2,8 @@ import { weekdayOf } from './days.js';
 import { day, optional, someOf, text } from './fields.js';
 import { z } from './zod.js';
 
+export const MENU_COURSES = ['starter', 'main', 'dessert'];
+
 /** The 14 allergens that EU Regulation 1169/2011 requires a canteen to declare. */
 export const ALLERGENS = [
   'gluten',

@@ -12,6 +12,9 @@ export class RequestError extends Error {
 /** The API said no, and would say no again. Anything else is worth another try. */
 export const isRefusal = (error) => error.status >= 400 && error.status < 500;
 
+/** A refusal to show where it happened. The end of a session leads to Sign in instead. */
+export const isRefusalToShow = (error) => isRefusal(error) && error.code !== 'unauthorized';
+
 // A maintenance page can come with a 200, and must not pass for a receipt.
 const isWebPage = ({ headers }) => headers?.['content-type']?.startsWith('text/html');
 

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLargeText } from '../../hooks/useLargeText';
+import { MENU_COURSES } from '../../rules/menus';
 import { weekdayAndNumber } from '../../utils/dates';
 import { dotted } from '../../utils/dotted';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { Wrap } from '../ui/Wrap';
-
-const COURSES = ['starter', 'main', 'dessert'];
 
 function Allergens({ allergens, watched }) {
   const { t } = useTranslation();
@@ -41,7 +40,7 @@ export function MenuCard({ day, menu, isToday, watched, ...card }) {
       <Text role="heading" aria-level={3} variant="eyebrow" tone="accent">
         {dotted(weekdayAndNumber(day), isToday && t('dates.today'))}
       </Text>
-      {COURSES.filter((course) => menu?.[course]).map((course) => (
+      {MENU_COURSES.filter((course) => menu?.[course]).map((course) => (
         <View key={course} className={isTextLarge ? '' : 'flex-row items-baseline gap-3'}>
           <Text variant="small" tone="muted" className="min-w-14 shrink-0">
             {t(`fields.${course}`)}

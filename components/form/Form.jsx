@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { isRefusal } from '../../utils/api';
+import { isRefusalToShow } from '../../utils/api';
 import { feel } from '../../utils/haptics';
 import { errorMessage } from '../../utils/messages';
 import { Button } from '../ui/Button';
@@ -35,7 +35,7 @@ export function Form({ form, onSubmit, submitLabel, submitIcon, progress = null,
   }
 
   function showRefusal(error) {
-    if (!isRefusal(error) || error.code === 'unauthorized') throw error;
+    if (!isRefusalToShow(error)) throw error;
     Object.entries(error.fields ?? {}).forEach(([name, message]) =>
       form.setError(name, { message }),
     );

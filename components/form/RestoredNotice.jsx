@@ -1,27 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../context/DialogContext';
-import { ActionButton } from '../ui/Button';
+import { ConfirmButton } from '../ui/ConfirmButton';
 import { Notice } from '../ui/Notice';
 
 /** Explains why a form opened already filled in, and offers a clean one. */
 export function RestoredNotice({ draft }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   if (!draft.wasRestored) return null;
 
-  async function startAgain() {
-    const isSure = await confirm({
-      title: t('forms.startAgainQuestion'),
-      message: t('forms.leave.message'),
-      confirmLabel: t('forms.startAgain'),
-      isDangerous: true,
-    });
-    if (isSure) await draft.startAgain();
-  }
+  const question = {
+    title: t('forms.startAgainQuestion'),
+    message: t('forms.leave.message'),
+    confirmLabel: t('forms.startAgain'),
+  };
 
   return (
     <Notice message={t('forms.restored')}>
-      <ActionButton variant="outline" label={t('forms.startAgain')} action={startAgain} />
+      <ConfirmButton
+        variant="outline"
+        label={t('forms.startAgain')}
+        question={question}
+        action={draft.startAgain}
+      />
     </Notice>
   );
 }

@@ -1,6 +1,6 @@
 import { directoryEntrySchema } from '../../../rules/directory.js';
 import { eventSchema } from '../../../rules/events.js';
-import { menuSchema } from '../../../rules/menus.js';
+import { MENU_COURSES, menuSchema } from '../../../rules/menus.js';
 import { toEventRow } from '../../events/toEventRow.js';
 import { problem } from '../findings.js';
 import { collectionStore } from './collectionStore.js';
@@ -10,7 +10,7 @@ import { rowStore } from './rowStore.js';
 /** A file with no allergens leaves the stored ones, which were those of other dishes. */
 function staleAllergens({ item, stored }) {
   if (item.allergens || !stored?.allergens.length) return [];
-  const hasNewDish = ['starter', 'main', 'dessert'].some(
+  const hasNewDish = MENU_COURSES.some(
     (course) => course in item && item[course] !== stored[course],
   );
   return hasNewDish
