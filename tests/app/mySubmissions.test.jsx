@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { village } from '../../rules/village';
+import { answerReport } from '../support/reports';
 import { tap, type } from './support/gestures';
 import { addReport, LAMP, storedReports } from './support/scenes';
 import {
@@ -7,7 +8,6 @@ import {
   BENCH,
   endSessionsOf,
   fillInIdea,
-  moveReport,
   signInAs,
   storedIdeas,
   TWO_LAMPS,
@@ -48,7 +48,7 @@ describe('my new report', () => {
   test('keeps an edit that comes too late, and says why', async () => {
     await tap('Edit');
     await type('Description', TWO_LAMPS);
-    await moveReport(api, report, 'acknowledged');
+    await answerReport(api.staff, report, { status: 'acknowledged' });
 
     await tap('Save');
 
@@ -91,8 +91,8 @@ describe('my new report', () => {
 describe('my resolved report', () => {
   async function addResolved(fields) {
     const report = await addReport(await phone.signIn('resident'), fields);
-    await moveReport(api, report, 'in_progress');
-    await moveReport(api, report, 'resolved', 'The bulb is changed.');
+    await answerReport(api.staff, report, { status: 'in_progress' });
+    await answerReport(api.staff, report, { status: 'resolved', message: 'The bulb is changed.' });
     return report;
   }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { village } from '../../rules/village';
+import { answerReport } from '../support/reports';
 import { placePin, pullToRefresh, tap, type, untilGone } from './support/gestures';
 import { addReport, fillInReport, LAMP, storedReports } from './support/scenes';
 import {
@@ -9,7 +10,6 @@ import {
   endSessionsOf,
   fillInIdea,
   late,
-  moveReport,
   queueReport,
   signInAs,
   storedIdeas,
@@ -140,7 +140,7 @@ describe('a report that the server stored, but whose answer was lost', () => {
 
     test('says so when the town hall has already taken it up', async () => {
       const [report] = await storedReports(api);
-      await moveReport(api, report, 'acknowledged');
+      await answerReport(api.staff, report, { status: 'acknowledged' });
 
       await tap('Send');
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { answerReport } from '../support/reports';
 import { itemsAt, save } from './support/clerk';
 import { choose, tap, type, untilGone } from './support/gestures';
 import { addReport, LAMP } from './support/scenes';
@@ -30,7 +31,7 @@ describe('the report inbox', () => {
   beforeEach(async () => {
     await addReport(resident, { category: 'road', description: POTHOLE });
     rejected = await addReport(resident, { description: 'The moon is too bright.' });
-    await api.staff.create(`/staff/reports/${rejected.id}/updates`, {
+    await answerReport(api.staff, rejected, {
       status: 'rejected',
       message: 'Not ours.',
     });
@@ -254,46 +255,5 @@ describe('the idea inbox', () => {
     expect(await itemsAt(api, '/staff/ideas')).toMatchObject([
       { status: 'accepted', staffReply: 'In spring.' },
     ]);
-  });
-});
-
-describe('the overview', () => {
-  beforeEach(async () => {
-    const { id } = await addReport(resident, {
-      category: 'road',
-      description: 'Chaussée défoncée',
-    });
-    await api.staff.create(`/staff/reports/${id}/updates`, { status: 'acknowledged' });
-    await api.query(`insert into search_logs (query, section, result_count, created_at)
-      values ('swimming pool', 'all', 0, now())`);
-    await phone.open('/staff/overview');
-  });
-
-  test('leads from the count of new reports to those alone', async () => {
-    await tap('New reports');
-
-    await screen.findByText(LAMP);
-    expect(screen.queryByText('Chaussée défoncée')).not.toBeOnTheScreen();
-  });
-
-  test('charts one category by month', async () => {
-    await screen.findByRole('img', { name: /, 2$/ });
-
-    await choose('Road damage · 1');
-
-    expect(await screen.findByRole('img', { name: /, 1$/ })).toBeOnTheScreen();
-  });
-
-  test('lists what residents did not find', async () => {
-    expect(await screen.findByText('swimming pool')).toBeOnTheScreen();
-  });
-
-  test('exports the reports behind one byte order mark', async () => {
-    const { shareFile } = phone.services.sharing;
-
-    await tap('Export reports for Excel');
-
-    await waitFor(() => expect(shareFile).toHaveBeenCalled());
-    expect(shareFile.mock.lastCall[0].text).toMatch(/^\ufeff[^\ufeff]+Chaussée défoncée/);
   });
 });

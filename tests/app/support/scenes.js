@@ -2,7 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { village } from '../../../rules/village';
-import { formOf } from '../../support/client';
+import { createReport } from '../../support/reports';
+import { itemsAt } from './clerk';
 import { choose, tap, type } from './gestures';
 
 export const LAMP = 'The lamp by the bus stop is out.';
@@ -18,16 +19,7 @@ export const addNews = (api, fields) =>
   });
 
 export const addReport = (author, fields) =>
-  author.create(
-    '/reports',
-    formOf({
-      draftId: randomUUID(),
-      category: 'lighting',
-      description: LAMP,
-      ...village.centre,
-      ...fields,
-    }),
-  );
+  createReport(author, { category: 'lighting', description: LAMP, ...village.centre, ...fields });
 
 export const addPoll = (api, fields) =>
   api.staff.create('/staff/polls', {
@@ -47,7 +39,7 @@ export const addAlert = (api, fields) =>
     ...fields,
   });
 
-export const storedReports = async (api) => (await api.staff.get('/staff/reports')).body.items;
+export const storedReports = (api) => itemsAt(api, '/staff/reports');
 
 export async function fillInReport() {
   await choose('Street lighting');

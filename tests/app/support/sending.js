@@ -1,6 +1,7 @@
 // Scenes and gestures for what a resident sends.
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { itemsAt } from './clerk';
 import { choose, tap, type } from './gestures';
 import { fillInReport } from './scenes';
 
@@ -14,10 +15,7 @@ export const BENCH = {
 
 export const addIdea = (author) => author.create('/ideas', { ...BENCH, draftId: randomUUID() });
 
-export const storedIdeas = async (api) => (await api.staff.get('/staff/ideas')).body.items;
-
-export const moveReport = (api, { id }, status, message) =>
-  api.staff.create(`/staff/reports/${id}/updates`, { status, message });
+export const storedIdeas = (api) => itemsAt(api, '/staff/ideas');
 
 export const endSessionsOf = (api, { user }) =>
   api.query(`delete from sessions where user_id = '${user.id}'`);
